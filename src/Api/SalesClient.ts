@@ -1,0 +1,1 @@
+export const SALES_API_URL = "https://api.appstoreconnect.apple.com";

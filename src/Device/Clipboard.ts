@@ -1,0 +1,4 @@
+export type Clipboard = {
+  getText(): Promise<string>;
+  setText(text: string): Promise<void>;
+};

@@ -1,0 +1,4 @@
+export type Clock = {
+  /** Unix milliseconds. */
+  getNow(): number;
+};

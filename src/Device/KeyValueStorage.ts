@@ -1,0 +1,5 @@
+/** Unencrypted storage for small values. */
+export type KeyValueStorage = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+};

@@ -1,0 +1,3 @@
+export type WidgetHost = {
+  isSupported: boolean;
+};

@@ -1,0 +1,3 @@
+import type { WidgetHost } from "../../src/Device/WidgetHost";
+
+export const createFakeWidgetHost = (): WidgetHost => ({ isSupported: true });
