@@ -74,6 +74,8 @@ export const TRACKING_SCHEMA = `
     UNIQUE (series_id, kind, fired_at)
   );
 
+  CREATE INDEX alert_events_by_time ON alert_events (fired_at);
+
   -- No reference to apps: a subtitle can be pasted for an app that is not tracked.
   CREATE TABLE subtitles (
     app_id TEXT NOT NULL,
