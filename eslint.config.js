@@ -8,7 +8,7 @@ const TEST_FILES = ["**/*.test.ts", "**/*.test.tsx"];
 /** The directories of src/ that each layer may import, besides itself. */
 const ALLOWED_IMPORTS = {
   Model: [],
-  Device: ["Model"],
+  Device: ["Model", "Database/Database.ts"],
   Api: ["Model"],
   Database: ["Model"],
   Theme: ["Model"],
