@@ -1,0 +1,23 @@
+import Big from "big.js";
+import memoize from "lodash/memoize";
+
+/** `amount` is an exact decimal, and `currency` an ISO 4217 code. */
+export type Money = { currency: string; amount: string };
+
+/** Zero as English writes it in `currency`, which gives the symbol and the minor unit: "$0.00", "¥0", "CHF 0.00". */
+const formatZero = memoize((currency: string): string =>
+  new Intl.NumberFormat("en-US", { style: "currency", currency }).format(0),
+);
+
+const countFractionDigits = (text: string): number => /\.(\d+)/.exec(text)?.[1]?.length ?? 0;
+
+/** "$4,318.20", "-€0.70". Never rounds: digits beyond the currency's minor unit are kept, as in "¥84.5". */
+export const formatMoney = ({ currency, amount }: Money): string => {
+  const zeroText = formatZero(currency);
+  const magnitude = new Big(amount).abs();
+  const fractionDigitCount = Math.max(countFractionDigits(zeroText), countFractionDigits(magnitude.toFixed()));
+  const digits = magnitude
+    .toFixed(fractionDigitCount)
+    .replace(/^\d+/, (integerDigits) => integerDigits.replace(/\B(?=(\d{3})+$)/g, ","));
+  return (new Big(amount).lt(0) ? "-" : "") + zeroText.replace(/0(\.0+)?/, digits);
+};
