@@ -6,6 +6,7 @@ import type { Settings } from "../Model/Settings";
 import type { DataChanges } from "./DataChanges";
 import type { Dependencies } from "./Dependencies";
 import type { PersistedStore } from "./PersistedStore";
+import type { SalesSyncStore } from "./Sales/SalesSyncStore";
 import type { ScanStore } from "./Scan/ScanStore";
 import type { RefreshStore } from "./Tracking/RefreshStore";
 
@@ -19,4 +20,5 @@ export type AppContext = Dependencies & {
   dataChanges: DataChanges;
   scanStore: ScanStore;
   refreshStore: RefreshStore;
+  salesSyncStore: SalesSyncStore;
 };

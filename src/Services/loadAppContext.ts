@@ -7,6 +7,7 @@ import type { AppContext } from "./AppContext";
 import { createDataChanges } from "./DataChanges";
 import type { Dependencies } from "./Dependencies";
 import { loadPersistedStore } from "./PersistedStore";
+import { createSalesSyncStore } from "./Sales/SalesSyncStore";
 import { createScanStore } from "./Scan/ScanStore";
 import { createRefreshStore } from "./Tracking/RefreshStore";
 
@@ -29,6 +30,7 @@ const createAppContext = async (dependencies: Dependencies): Promise<AppContext>
     dataChanges: createDataChanges(),
     scanStore: createScanStore(),
     refreshStore: createRefreshStore(),
+    salesSyncStore: createSalesSyncStore(),
   };
 };
 
