@@ -12,7 +12,8 @@ import { isSnapshotDue, type SeriesId, type Snapshot } from "../../Model/Snapsho
 import { listTrackedChartIds } from "../../Model/TrackedApp";
 import type { AppContext } from "../AppContext";
 
-const recordAlerts = (database: Database, seriesId: SeriesId, previous: Snapshot, current: Snapshot): void => {
+/** Stores the events that the move from `previous` to `current` fires, as pending and unread. */
+export const recordAlerts = (database: Database, seriesId: SeriesId, previous: Snapshot, current: Snapshot): void => {
   const app = selectTrackedApp(database, seriesId.appId);
   if (!app) return;
   const kinds = detectAlertKinds(app, previous, current);
