@@ -34,23 +34,29 @@ const getScore = (seed: number, popularityIndex: number, day: number): number =>
   return Math.log(popularityIndex + 4) + countryBias + drift + 0.1 * dailyNoise + spikeScale * dailyNoise ** 5;
 };
 
+/** The index of each featured app in the ranking of a primary category. Equal scripted ranks become adjacent. */
+export const placeFeaturedApps = (chartId: ChartId, day: number): Map<DemoApp, number> => {
+  const { generatedApps, featuredApps } = getPool(chartId);
+  const scriptedRanks = featuredApps
+    .map((app) => ({ app, rank: getScriptedRank(app.id, chartId, day) ?? Infinity }))
+    .filter(({ rank }) => rank <= generatedApps.length)
+    .sort((first, second) => first.rank - second.rank);
+  const indexes = new Map<DemoApp, number>();
+  let index = -1;
+  for (const { app, rank } of scriptedRanks) {
+    index = Math.max(index + 1, rank - 1);
+    indexes.set(app, index);
+  }
+  return indexes;
+};
+
 /** Every app that is eligible for the chart of a primary category, best first, without a limit on the length. */
 export const rankCategoryApps = (chartId: ChartId, day: number): DemoApp[] => {
-  const { generatedApps, featuredApps } = getPool(chartId);
   const chartSeed = createSeed(getChartKey(chartId));
-  const ranking = generatedApps
-    .map((app, index) => ({ app, score: getScore(chartSeed + index * 7919, index, day) }))
+  const ranking = getPool(chartId)
+    .generatedApps.map((app, index) => ({ app, score: getScore(chartSeed + index * 7919, index, day) }))
     .sort((first, second) => first.score - second.score)
     .map(({ app }) => app);
-
-  const placements = featuredApps
-    .flatMap((app) => {
-      const rank = getScriptedRank(app.id, chartId, day);
-      return rank === null ? [] : [{ app, rank }];
-    })
-    .sort((first, second) => first.rank - second.rank);
-  for (const { app, rank } of placements) {
-    if (rank <= ranking.length) ranking.splice(rank - 1, 0, app);
-  }
+  placeFeaturedApps(chartId, day).forEach((index, app) => ranking.splice(index, 0, app));
   return ranking;
 };

@@ -1,6 +1,9 @@
 /** A 32-bit FNV-1a hash of `text`, for use as a seed. */
-export const createSeed = (text: string): number =>
-  [...text].reduce((hash, character) => Math.imul(hash ^ character.charCodeAt(0), 0x01000193), 0x811c9dc5);
+export const createSeed = (text: string): number => {
+  let hash = 0x811c9dc5;
+  for (let index = 0; index < text.length; index += 1) hash = Math.imul(hash ^ text.charCodeAt(index), 0x01000193);
+  return hash;
+};
 
 /** A uniform value in [0, 1) that depends only on `seed` and the integer `index`. */
 export const sampleUniform = (seed: number, index: number): number => {

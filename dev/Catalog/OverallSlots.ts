@@ -20,6 +20,11 @@ const CATEGORY_SHARES: Partial<Record<number, number>> = {
 };
 const DEFAULT_CATEGORY_SHARE = 2.7;
 
+const getCategoryShare = (categoryId: number): number => CATEGORY_SHARES[categoryId] ?? DEFAULT_CATEGORY_SHARE;
+
+/** The most apps that a category has in an Overall chart. */
+export const getMaxSlotCount = (categoryId: number): number => Math.ceil(getCategoryShare(categoryId) * 1.5);
+
 const listCandidateSlots = memoize(
   (overallId: ChartId) =>
     listCategoryIds(overallId.platform)
@@ -30,9 +35,9 @@ const listCandidateSlots = memoize(
         ),
       )
       .flatMap((categoryId) => {
-        const share = CATEGORY_SHARES[categoryId] ?? DEFAULT_CATEGORY_SHARE;
+        const share = getCategoryShare(categoryId);
         const seed = createSeed(`${overallId.country}/${categoryId}`);
-        const slotCount = Math.min(Math.ceil(share * 1.5), getChartSize({ ...overallId, categoryId }));
+        const slotCount = Math.min(getMaxSlotCount(categoryId), getChartSize({ ...overallId, categoryId }));
         return range(slotCount).map((index) => ({ categoryId, index, seed, baseScore: (index + 0.6) / share }));
       }),
   getChartKey,
