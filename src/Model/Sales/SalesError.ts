@@ -12,7 +12,7 @@ const MESSAGES = {
   offline: "App Store Connect can't be reached. Check your connection.",
   timeout: "App Store Connect took too long to answer.",
   unexpectedResponse: "App Store Connect sent an unexpected answer.",
-  malformedReport: "A report from Apple couldn't be read.",
+  malformedReport: "Apple's report couldn't be read.",
 } as const;
 
 export type SalesErrorKind = keyof typeof MESSAGES;
