@@ -81,8 +81,9 @@ export const listTrackedChartIds = (app: TrackedApp): ChartId[] => {
 
 /** The charts of `owner`, then the primary category of `competitor` where that is another chart. */
 export const listCompetitorChartIds = (owner: TrackedApp, competitor: StoreApp): ChartId[] => {
-  const ownCategoryChartIds = listTrackedChartIds({ ...owner, ...competitor }).filter(
-    ({ platform, categoryId }) => categoryId === competitor.categoryId && competitor.platforms.includes(platform),
+  const { categoryId, price, platforms } = competitor;
+  const ownCategoryChartIds = listTrackedChartIds({ ...owner, categoryId, price }).filter(
+    (chartId) => chartId.categoryId === categoryId && platforms.includes(chartId.platform),
   );
   return uniqBy([...listTrackedChartIds(owner), ...ownCategoryChartIds], getChartKey);
 };

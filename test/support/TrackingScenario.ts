@@ -21,8 +21,23 @@ export const toStoreApp = ({ bundleId, description, ...app }: CatalogApp): Store
 export const trackCatalogApp = (context: AppContext, app: CatalogApp, request: Partial<TrackRequest> = {}) =>
   runUntilSettled(trackApp(context, toStoreApp(app), { platform: "iphone", countries: ["US"], ...request }));
 
+const TRACKING_TABLES = [
+  "apps",
+  "tracked_apps",
+  "competitor_links",
+  "series",
+  "snapshots",
+  "app_changes",
+  "alert_events",
+];
+
+export const countTrackingRows = ({ database }: AppContext): number =>
+  TRACKING_TABLES.flatMap((table) => database.selectAll(`SELECT 1 FROM ${table}`)).length;
+
 /** Nimbus Weather, tracked at `rank` in the US iPhone free Weather chart. */
 export const createTrackingScenario = async (rank: number | null, request: Partial<TrackRequest> = {}) => {
+  // Fake time carries over between the tests of a file, and snapshot rules depend on the calendar day.
+  jest.setSystemTime(Date.parse("2027-01-10T12:00:00Z"));
   const { context, fakes, catalog } = await createTestContext();
   const app = catalog.addApp({ name: "Nimbus Weather" });
   catalog.setRank(app, rank);

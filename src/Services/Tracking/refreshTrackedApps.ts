@@ -13,14 +13,17 @@ import type { RefreshResult } from "./RefreshStore";
 import { updateAppDetails } from "./updateAppDetails";
 
 const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
-/** Equal to the request queue's limit, so the queue holds no backlog that a stop would have to cancel. */
+/** Equal to the request queue's limit. Bounds the number of stored charts that are in memory at once. */
 const CHART_CONCURRENCY = 5;
 
 /**
  * "manual" and "background" fetch every chart older than five minutes, since the user or the system chose the time.
- * "automatic" can be called at any rate, and fetches the charts older than the refresh interval in the settings.
+ * "automatic" fetches the charts older than the refresh interval in the settings.
  */
 export type RefreshTrigger = "manual" | "background" | "automatic";
+
+const getMaxAgeMs = ({ settings }: AppContext, trigger: RefreshTrigger): number =>
+  trigger === "automatic" ? settings.getState().refreshHours * HOUR_MS : MIN_REFRESH_INTERVAL_MS;
 
 const fetchCharts = async (
   context: AppContext,
@@ -62,23 +65,12 @@ const refreshDueCharts = async (
   trigger: RefreshTrigger,
   abortController: AbortController,
 ): Promise<RefreshResult> => {
-  const { refreshStore, settings, networkMonitor, clock } = context;
+  const { refreshStore, networkMonitor, clock } = context;
   if (!networkMonitor.isOnline()) return { kind: "offline" };
 
-  const { lastAttempt } = refreshStore.getState();
-  // Without this delay, a chart that keeps failing would be requested on every automatic call.
-  if (
-    trigger === "automatic" &&
-    lastAttempt &&
-    isWithinAge(lastAttempt.endedAt, clock.getNow(), MIN_REFRESH_INTERVAL_MS)
-  ) {
-    return { kind: "upToDate", nextRefreshAt: lastAttempt.endedAt + MIN_REFRESH_INTERVAL_MS };
-  }
-
-  const maxAgeMs = trigger === "automatic" ? settings.getState().refreshHours * HOUR_MS : MIN_REFRESH_INTERVAL_MS;
   // First, because a new price or category changes which charts an app is in.
   await updateAppDetails(context, abortController.signal);
-  const { dueTargets, nextRefreshAt } = planRefresh(context, maxAgeMs);
+  const { dueTargets, nextRefreshAt } = planRefresh(context, getMaxAgeMs(context, trigger));
   if (dueTargets.length === 0) return { kind: "upToDate", nextRefreshAt };
 
   const result = await fetchCharts(context, dueTargets, abortController);
@@ -121,4 +113,18 @@ export const refreshTrackedApps = (
   const result = activeRun?.result ?? runRefresh(context, trigger, abortController);
   context.refreshStore.setState({ activeRun: { result, abortController } });
   return result.finally(() => signal?.removeEventListener("abort", abortRun));
+};
+
+/** Runs an automatic refresh when a chart is due, and otherwise only posts pending alerts. Can be called at any rate. */
+export const refreshIfDue = async (context: AppContext): Promise<void> => {
+  const { refreshStore, clock } = context;
+  const { activeRun, lastAttempt } = refreshStore.getState();
+  // Without this delay, a chart that keeps failing would be requested on every call.
+  const isRetryDelayed = lastAttempt && isWithinAge(lastAttempt.endedAt, clock.getNow(), MIN_REFRESH_INTERVAL_MS);
+  if (activeRun || isRetryDelayed) return;
+  if (planRefresh(context, getMaxAgeMs(context, "automatic")).dueTargets.length > 0) {
+    await refreshTrackedApps(context, { trigger: "automatic" });
+  } else {
+    await deliverPendingAlerts(context);
+  }
 };
