@@ -1,0 +1,17 @@
+import { getCategoryName } from "../Model/Category";
+import { PLATFORM_NAMES, type StorePlatform } from "../Model/Platform";
+import { PLATFORM_ICONS, type IconName } from "./Icon";
+
+/** One choice of a segmented control or a picker. */
+export type Option<Value> = { value: Value; label: string; icon?: IconName };
+
+export const getPlatformOption = (platform: StorePlatform): Option<StorePlatform> => ({
+  value: platform,
+  label: PLATFORM_NAMES[platform],
+  icon: PLATFORM_ICONS[platform],
+});
+
+export const getCategoryOption = (categoryId: number): Option<number> => ({
+  value: categoryId,
+  label: getCategoryName(categoryId),
+});
