@@ -15,7 +15,7 @@ const ALLOWED_IMPORTS = {
   Widgets: ["Model", "Device", "Theme"],
   Services: ["Model", "Device", "Api", "Database"],
   Components: ["Model", "Theme"],
-  Hooks: ["Model", "Device", "Api", "Database", "Services", "Components"],
+  Hooks: ["Model", "Device", "Api", "Database", "Services"],
   Screens: ["Model", "Theme", "Components", "Hooks", "Navigation/Routes.ts"],
 };
 

@@ -48,6 +48,7 @@ module.exports = {
       testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
       resolver: "react-native-worklets/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/mockNativeViews.js"],
+      setupFilesAfterEnv: ["<rootDir>/test/support/failOnConsoleOutput.js"],
       fakeTimers,
     },
     { ...sharedOptions, displayName: "samples", testMatch: ["<rootDir>/test/samples/*.test.ts"] },

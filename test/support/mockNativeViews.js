@@ -11,3 +11,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
   };
 });
+
+jest.mock("react-native/Libraries/Modal/Modal", () => ({
+  __esModule: true,
+  default: require("./MockModal").MockModal,
+}));

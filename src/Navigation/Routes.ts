@@ -1,0 +1,40 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ChartId } from "../Model/Chart";
+import type { CountryCode } from "../Model/Country";
+import type { StorePlatform } from "../Model/Platform";
+import type { StoreApp } from "../Model/StoreApp";
+
+export type TabRoutes = {
+  Search: undefined;
+  Tracking: { segment?: "apps" | "movers" } | undefined;
+  Charts: undefined;
+  Sales: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AppDetail: { appId: string; country?: CountryCode; platform?: StorePlatform; startsScan?: boolean };
+  TrackedDetail: { appId: string; chartId?: ChartId };
+  Compare: { appId: string; chartId: ChartId };
+  CompetitorPicker: { appId: string };
+  Alerts: undefined;
+  Keywords: { appId: string; country?: CountryCode };
+  ShareCard: {
+    app: Pick<StoreApp, "id" | "name" | "seller" | "iconUrl">;
+    chartId: ChartId;
+    rank: number;
+    rankedAt: number;
+  };
+  WidgetSettings: undefined;
+  Backup: undefined;
+};
+
+export type ModalProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  NativeStackScreenProps<RootRoutes>
+>;

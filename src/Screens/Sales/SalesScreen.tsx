@@ -1,0 +1,3 @@
+import { TabScreen } from "../../Components/TabScreen";
+
+export const SalesScreen = () => <TabScreen title="Sales">{null}</TabScreen>;

@@ -1,0 +1,3 @@
+import { TabScreen } from "../../Components/TabScreen";
+
+export const SearchScreen = () => <TabScreen title="Search">{null}</TabScreen>;

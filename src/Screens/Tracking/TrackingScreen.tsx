@@ -1,0 +1,3 @@
+import { TabScreen } from "../../Components/TabScreen";
+
+export const TrackingScreen = () => <TabScreen title="Tracking">{null}</TabScreen>;
