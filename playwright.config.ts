@@ -9,7 +9,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   fullyParallel: true,
   reporter: "list",
-  webServer: { command: `npx expo serve dev --port ${port}`, port, env: { EXPO_OFFLINE: "1" } },
+  webServer: { command: `npx expo serve dev/dist --port ${port}`, port, env: { EXPO_OFFLINE: "1" } },
   use: {
     baseURL: `http://localhost:${port}`,
     viewport: { width: 390, height: 844 },
