@@ -1,13 +1,5 @@
 import { createStore } from "zustand/vanilla";
-
-export type RefreshProgress = { startedAt: number; chartCount: number; settledCount: number };
-
-export type RefreshResult =
-  /** No request was made. `nextRefreshAt` is when the first chart becomes due, or null when none is tracked. */
-  | { kind: "upToDate"; nextRefreshAt: number | null }
-  | { kind: "offline" }
-  /** `skippedCount` counts the charts that failed or were not reached. */
-  | { kind: "finished" | "stopped" | "refused"; chartCount: number; skippedCount: number };
+import type { RefreshProgress, RefreshResult } from "../../Model/Refresh";
 
 type RefreshState = {
   /** The refresh in progress, which later calls join. */

@@ -1,5 +1,6 @@
 import pMap from "p-map";
 import { AppStoreError } from "../../Model/Errors";
+import type { RefreshResult } from "../../Model/Refresh";
 import { HOUR_MS, isWithinAge, MINUTE_MS } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 import { getChart } from "../Charts/getChart";
@@ -9,7 +10,6 @@ import type { ChartTarget } from "./ChartTargets";
 import { planRefresh } from "./planRefresh";
 import { pruneHistory } from "./pruneHistory";
 import { recordChart } from "./recordChart";
-import type { RefreshResult } from "./RefreshStore";
 import { updateAppDetails } from "./updateAppDetails";
 
 const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
