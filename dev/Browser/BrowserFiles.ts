@@ -1,6 +1,5 @@
 import { captureRef } from "react-native-view-shot";
 import type { Files, PickedFile } from "../../src/Device/Files";
-import type { PhotoLibrary } from "../../src/Device/PhotoLibrary";
 import type { ViewCapture } from "../../src/Device/ViewCapture";
 
 const pickFile = (): Promise<PickedFile | null> =>
@@ -15,11 +14,8 @@ const pickFile = (): Promise<PickedFile | null> =>
     input.click();
   });
 
-/**
- * The file picker, share sheet, view capture and photo library of the preview. Temporary files are object URLs, and
- * both sharing a file and saving a photo download it. `permissions` answers the photo permission request.
- */
-export const createBrowserFileSystem = (permissions: Pick<PhotoLibrary, "requestAddPermission">) => {
+/** The file picker, share sheet and view capture of the preview. Files are object URLs, and sharing downloads. */
+export const createBrowserFileSystem = () => {
   const fileNames = new Map<string, string>();
 
   const storeFile = (fileName: string, content: Blob): string => {
@@ -47,17 +43,10 @@ export const createBrowserFileSystem = (permissions: Pick<PhotoLibrary, "request
     },
   };
 
-  const viewCapture: ViewCapture = {
-    captureView: async (view, size) => {
-      const response = await fetch(await captureRef(view, { format: "png", result: "data-uri", ...size }));
-      return storeFile("chartcrest.png", await response.blob());
-    },
+  const captureView: ViewCapture["captureView"] = async (view, size) => {
+    const response = await fetch(await captureRef(view, { format: "png", result: "data-uri", ...size }));
+    return storeFile("chartcrest.png", await response.blob());
   };
 
-  const photoLibrary: PhotoLibrary = {
-    requestAddPermission: () => permissions.requestAddPermission(),
-    saveImage: downloadFile,
-  };
-
-  return { files, viewCapture, photoLibrary };
+  return { files, captureView };
 };
