@@ -1,0 +1,85 @@
+import type { ChartEntry, ChartId, ChartVersion } from "./Chart";
+import { getChartDepth, getEffectiveRank, type ChartPosition } from "./Rank";
+
+export const MOVE_DIRECTIONS = ["rising", "falling"] as const;
+export type MoveDirection = (typeof MOVE_DIRECTIONS)[number];
+
+/** The last two different lists of a chart. */
+export type ChartComparison = { chartId: ChartId; previous: ChartVersion; current: ChartVersion };
+
+export type ChartMove = {
+  appId: string;
+  chartId: ChartId;
+  from: ChartPosition;
+  to: ChartPosition;
+  /** Positive when rising. An entry or an exit counts from `depth + 1`, so its `delta` is for ordering, not display. */
+  delta: number;
+  fromTakenAt: number;
+  toTakenAt: number;
+};
+
+export type Mover = ChartMove & Pick<ChartEntry, "name" | "iconUrl"> & { isTracked: boolean };
+
+export type TopMovers = Record<MoveDirection, Mover[]> & {
+  /** The number of tracked charts. */
+  chartCount: number;
+  /** The number of tracked charts that have two lists to compare. */
+  comparedChartCount: number;
+};
+
+const createMove = (
+  { chartId, previous, current }: ChartComparison,
+  appId: string,
+  fromRank: number | null,
+  toRank: number | null,
+): ChartMove => {
+  const from = { rank: fromRank, depth: getChartDepth(previous.appIds.length) };
+  const to = { rank: toRank, depth: getChartDepth(current.appIds.length) };
+  const delta = getEffectiveRank(from) - getEffectiveRank(to);
+  return { appId, chartId, from, to, delta, fromTakenAt: previous.takenAt, toTakenAt: current.takenAt };
+};
+
+/** When the depth changes between two lists, an entry or an exit below the smaller depth has no known direction. */
+const hasKnownDirection = ({ from, to, delta }: ChartMove): boolean => {
+  if (from.rank === null) return delta > 0;
+  if (to.rank === null) return delta < 0;
+  return delta !== 0;
+};
+
+const listMoves = (comparison: ChartComparison): ChartMove[] => {
+  const unmatchedRanks = new Map(comparison.previous.appIds.map((appId, index) => [appId, index + 1]));
+  const moves = comparison.current.appIds.map((appId, index) => {
+    const fromRank = unmatchedRanks.get(appId) ?? null;
+    unmatchedRanks.delete(appId);
+    return createMove(comparison, appId, fromRank, index + 1);
+  });
+  unmatchedRanks.forEach((fromRank, appId) => moves.push(createMove(comparison, appId, fromRank, null)));
+  return moves.filter(hasKnownDirection);
+};
+
+const getDistance = (move: ChartMove): number => Math.abs(move.delta);
+
+const getBestRank = ({ from, to }: ChartMove): number => Math.min(getEffectiveRank(from), getEffectiveRank(to));
+
+/** Negative when `first` is listed before `second`: the longer move, then the one nearer the top of its chart. */
+const compareMoves = (first: ChartMove, second: ChartMove): number =>
+  getDistance(second) - getDistance(first) || getBestRank(first) - getBestRank(second);
+
+/** The largest move of each app over all `comparisons`, largest first, with at most `limit` in each direction. */
+export const findTopMoves = (
+  comparisons: readonly ChartComparison[],
+  limit: number,
+): Record<MoveDirection, ChartMove[]> => {
+  const largestMoves = new Map<string, ChartMove>();
+  for (const comparison of comparisons) {
+    for (const move of listMoves(comparison)) {
+      const largestMove = largestMoves.get(move.appId);
+      if (!largestMove || compareMoves(move, largestMove) < 0) largestMoves.set(move.appId, move);
+    }
+  }
+  const moves = [...largestMoves.values()].sort(compareMoves);
+  return {
+    rising: moves.filter((move) => move.delta > 0).slice(0, limit),
+    falling: moves.filter((move) => move.delta < 0).slice(0, limit),
+  };
+};
