@@ -1,3 +1,4 @@
+import { focusManager } from "@tanstack/react-query";
 import axios from "axios";
 import { loadAppContext } from "../src/Services/loadAppContext";
 import { createFakeDependencies, type FakeDependencies } from "../test/fakes/FakeDependencies";
@@ -10,8 +11,11 @@ import { SCENARIOS } from "./Scenarios";
 
 const LATENCY_MS = 150;
 
-// In a browser, React Native's AppState reports "active" on this event.
-const enterForeground = () => document.dispatchEvent(new Event("visibilitychange"));
+// The app follows its foreground state through `focusManager`, which notifies only on a change.
+const enterForeground = (): void => {
+  focusManager.setFocused(false);
+  focusManager.setFocused(true);
+};
 
 /** Changes the fakes in place, so their controls keep working: a preset file or clipboard text precedes the browser's. */
 const connectFakesToBrowser = ({ clipboard, files, photoLibrary, viewCapture }: FakeDependencies): void => {

@@ -170,6 +170,8 @@ export const RANK_SCRIPTS: Partial<Record<string, RankScript>> = {
       [-3, 17],
       [-0.125, 23],
       [0, 0],
+      // Enters the Top 50 in Canada, so the first refresh after day 0 posts a notification.
+      [0.125, -4],
       [4, -9],
       [30, 28],
     ],

@@ -49,8 +49,8 @@ export const PanelPage = ({ url, scenarioName }: { url: string; scenarioName: st
           {areFontsReady && controls && (
             <>
               <ConditionsSection controls={controls} />
-              <CredentialsSection />
               <NotificationsSection controls={controls} />
+              <CredentialsSection />
             </>
           )}
         </ScrollView>
