@@ -4,7 +4,7 @@ import { getCountryFlag, getCountryName } from "./Country";
 import { joinCaption } from "./Format";
 import { PLATFORM_NAMES } from "./Platform";
 
-const formatFeed = ({ categoryId, platform, list }: ChartId): string =>
+export const formatFeed = ({ categoryId, platform, list }: ChartId): string =>
   joinCaption(getCategoryName(categoryId), PLATFORM_NAMES[platform], list !== "free" && LIST_NAMES[list]);
 
 /** "🇬🇧 Weather · iPhone", followed by the list unless it is Free. */
