@@ -1,7 +1,6 @@
 import { NavigationContainer, type Theme as NavigationTheme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { ToastHost } from "../Components/ToastHost";
-import { useAppContext } from "../Hooks/useAppContext";
 import { AlertsScreen } from "../Screens/Alerts/AlertsScreen";
 import { AppDetailScreen } from "../Screens/AppDetail/AppDetailScreen";
 import { BackupScreen } from "../Screens/Backup/BackupScreen";
@@ -14,7 +13,7 @@ import { WidgetSettingsScreen } from "../Screens/WidgetSettings/WidgetSettingsSc
 import type { Theme } from "../Theme/Theme";
 import { useTheme } from "../Theme/ThemeContext";
 import { FONT_FAMILIES } from "../Theme/Typography";
-import { createLinking } from "./linking";
+import { useDeepLinks } from "./linking";
 import type { RootRoutes } from "./Routes";
 import { TabNavigator } from "./TabNavigator";
 
@@ -40,13 +39,9 @@ const createNavigationTheme = (theme: Theme): NavigationTheme => {
 const getAppRouteId = ({ params }: { params: { appId: string } }) => params.appId;
 
 export const RootNavigator = () => {
-  const context = useAppContext();
+  const { navigationRef, handleReady } = useDeepLinks();
   return (
-    <NavigationContainer
-      theme={createNavigationTheme(useTheme())}
-      linking={createLinking(context)}
-      onReady={context.systemUi.hideSplashScreen}
-    >
+    <NavigationContainer theme={createNavigationTheme(useTheme())} ref={navigationRef} onReady={handleReady}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Group

@@ -1,5 +1,60 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { StackActions, useNavigationContainerRef, type NavigationContainerRef } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { selectTrackedApp } from "../Database/TrackedApps";
+import { useAppContext } from "../Hooks/useAppContext";
+import { parseDeepLink, type DeepLink } from "../Model/DeepLinks";
 import type { AppContext } from "../Services/AppContext";
 import type { RootRoutes } from "./Routes";
 
-export const createLinking = (_context: AppContext): LinkingOptions<RootRoutes> => ({ prefixes: [], enabled: false });
+type Navigation = NavigationContainerRef<RootRoutes>;
+
+/** Closes every modal first: iOS cannot reorder presented screens, so the target must not already be in the stack. */
+const openLink = (navigation: Navigation, { database, widgetHost }: AppContext, link: DeepLink): void => {
+  const showTab = (tab: RootRoutes["Tabs"]) => navigation.dispatch(StackActions.popTo("Tabs", tab));
+
+  switch (link.kind) {
+    case "search":
+      return showTab({ screen: "Search" });
+    case "tracking":
+      return showTab({ screen: "Tracking", params: { segment: "apps" } });
+    case "movers":
+      return showTab({ screen: "Tracking", params: { segment: "movers" } });
+    case "widgets":
+      showTab({ screen: "Settings" });
+      if (widgetHost.isSupported) navigation.navigate("WidgetSettings");
+      return;
+    case "app":
+      showTab(undefined);
+      return navigation.navigate("AppDetail", { appId: link.appId, country: link.country, platform: link.platform });
+    case "trackedApp": {
+      const { appId, chartId } = link;
+      showTab({ screen: "Tracking", params: { segment: "apps" } });
+      if (selectTrackedApp(database, appId)) return navigation.navigate("TrackedDetail", { appId, chartId });
+      // App Detail can show a deleted app, and offers to track it again.
+      return navigation.navigate("AppDetail", { appId, country: chartId?.country, platform: chartId?.platform });
+    }
+  }
+};
+
+/**
+ * Opens the link that launched the app, then hides the splash screen, and opens each later link.
+ * Pass the results to `NavigationContainer` as `ref` and `onReady`.
+ */
+export const useDeepLinks = () => {
+  const context = useAppContext();
+  const navigationRef = useNavigationContainerRef<RootRoutes>();
+  const [isReady, setIsReady] = useState(false);
+
+  useEffect(() => {
+    if (!isReady) return;
+    const { links, systemUi } = context;
+    const openUrl = (url: string | null) => {
+      const link = url === null ? null : parseDeepLink(url);
+      if (link) openLink(navigationRef, context, link);
+    };
+    void links.getInitialUrl().then(openUrl).finally(systemUi.hideSplashScreen);
+    return links.subscribe(openUrl);
+  }, [context, isReady, navigationRef]);
+
+  return { navigationRef, handleReady: () => setIsReady(true) };
+};
