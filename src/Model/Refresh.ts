@@ -17,12 +17,15 @@ export const estimateRemainingMs = (
 ): number | null =>
   settledCount === 0 ? null : (Math.max(0, now - startedAt) / settledCount) * (chartCount - settledCount);
 
+export const describeUpToDate = (nextRefreshAt: number, now: number): string =>
+  `Up to date. You can refresh again in ${formatDuration(nextRefreshAt - now)}.`;
+
 /** Why a requested refresh fetched nothing, or null when it ran. */
 export const describeDeclinedRefresh = (result: RefreshResult, now: number): string | null => {
   if (result.kind === "offline") return "You're offline. Ranks will refresh when you reconnect.";
   if (result.kind !== "upToDate") return null;
   if (result.nextRefreshAt === null) return "There are no charts to refresh.";
-  return `Up to date. You can refresh again in ${formatDuration(result.nextRefreshAt - now)}.`;
+  return describeUpToDate(result.nextRefreshAt, now);
 };
 
 /** What a refresh left out, or null when it is complete. */

@@ -12,7 +12,7 @@ import { pruneHistory } from "./pruneHistory";
 import { recordChart } from "./recordChart";
 import { updateAppDetails } from "./updateAppDetails";
 
-const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+export const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 /** Equal to the request queue's limit. Bounds the number of stored charts that are in memory at once. */
 const CHART_CONCURRENCY = 5;
 
