@@ -1,5 +1,8 @@
 import type { ChartEntry, ChartId, ChartVersion } from "./Chart";
 import { getChartDepth, getEffectiveRank, type ChartPosition } from "./Rank";
+import { formatTimestamp, HOUR_MS } from "./Time";
+
+const PUBLICATION_INTERVAL_HOURS = 3;
 
 export const MOVE_DIRECTIONS = ["rising", "falling"] as const;
 export type MoveDirection = (typeof MOVE_DIRECTIONS)[number];
@@ -25,6 +28,8 @@ export type TopMovers = Record<MoveDirection, Mover[]> & {
   chartCount: number;
   /** The number of tracked charts that have two lists to compare. */
   comparedChartCount: number;
+  /** When the oldest current list of a tracked chart was first fetched, or null when none is stored. */
+  oldestListTakenAt: number | null;
 };
 
 const createMove = (
@@ -46,14 +51,25 @@ const hasKnownDirection = ({ from, to, delta }: ChartMove): boolean => {
   return delta !== 0;
 };
 
-const listMoves = (comparison: ChartComparison): ChartMove[] => {
-  const unmatchedRanks = new Map(comparison.previous.appIds.map((appId, index) => [appId, index + 1]));
-  const moves = comparison.current.appIds.map((appId, index) => {
-    const fromRank = unmatchedRanks.get(appId) ?? null;
-    unmatchedRanks.delete(appId);
-    return createMove(comparison, appId, fromRank, index + 1);
+/** An id that a feed repeats keeps its first rank, as in `findPosition`. */
+const getRanksByAppId = ({ appIds }: ChartVersion): Map<string, number> => {
+  const ranks = new Map<string, number>();
+  appIds.forEach((appId, index) => {
+    if (!ranks.has(appId)) ranks.set(appId, index + 1);
   });
-  unmatchedRanks.forEach((fromRank, appId) => moves.push(createMove(comparison, appId, fromRank, null)));
+  return ranks;
+};
+
+const listMoves = (comparison: ChartComparison): ChartMove[] => {
+  const previousRanks = getRanksByAppId(comparison.previous);
+  const currentRanks = getRanksByAppId(comparison.current);
+  const moves: ChartMove[] = [];
+  currentRanks.forEach((rank, appId) => {
+    moves.push(createMove(comparison, appId, previousRanks.get(appId) ?? null, rank));
+  });
+  previousRanks.forEach((rank, appId) => {
+    if (!currentRanks.has(appId)) moves.push(createMove(comparison, appId, rank, null));
+  });
   return moves.filter(hasKnownDirection);
 };
 
@@ -82,4 +98,14 @@ export const findTopMoves = (
     rising: moves.filter((move) => move.delta > 0).slice(0, limit),
     falling: moves.filter((move) => move.delta < 0).slice(0, limit),
   };
+};
+
+/** Tells the user when a second list is expected: after Apple's next publication and the refresh that fetches it. */
+export const describeFirstComparison = (listTakenAt: number | null, refreshHours: number, now: number): string => {
+  const publicationNotice = `Apple updates its charts about every ${PUBLICATION_INTERVAL_HOURS} hours.`;
+  if (listTakenAt === null) return `${publicationNotice} Movers appear once your charts have loaded and then changed.`;
+  const expectedAt = listTakenAt + Math.max(PUBLICATION_INTERVAL_HOURS, refreshHours) * HOUR_MS;
+  return expectedAt > now
+    ? `${publicationNotice} Expect the first movers around ${formatTimestamp(expectedAt, now)}.`
+    : `${publicationNotice} Movers appear with the next refresh that finds a change.`;
 };

@@ -1,12 +1,14 @@
 import memoize from "lodash/memoize";
+import min from "lodash/min";
 import uniqBy from "lodash/uniqBy";
 import { selectChart } from "../../Database/Charts";
 import { selectChartVersions } from "../../Database/ChartVersions";
 import type { Database } from "../../Database/Database";
 import { selectTrackedApps } from "../../Database/TrackedApps";
 import { getChartKey, type ChartEntry, type ChartId } from "../../Model/Chart";
+import { isValidBaseline } from "../../Model/DailyChart";
 import type { StorePlatform } from "../../Model/Platform";
-import { findTopMoves, type ChartComparison, type ChartMove, type Mover, type TopMovers } from "../../Model/TopMovers";
+import { findTopMoves, type ChartMove, type Mover, type TopMovers } from "../../Model/TopMovers";
 import { listTrackedChartIds } from "../../Model/TrackedApp";
 import type { AppContext } from "../AppContext";
 
@@ -19,11 +21,10 @@ type TopMoversOptions = {
   limit?: number;
 };
 
-const selectComparison = (database: Database, chartId: ChartId, now: number): ChartComparison | null => {
+const selectLastVersions = (database: Database, chartId: ChartId, now: number) => {
   // A version after `now` was stored while the system clock was ahead, and is not the current list.
   const [current, previous] = selectChartVersions(database, chartId, { before: now + 1, limit: 2 });
-  // An empty first response can be a feed fault, which would make every app an entry.
-  return current && previous?.appIds.length ? { chartId, previous, current } : null;
+  return { chartId, previous, current };
 };
 
 const selectKnownEntries = (database: Database, chartId: ChartId): ChartEntry[] => {
@@ -40,7 +41,10 @@ export const getTopMovers = (
   const chartIds = uniqBy(trackedApps.flatMap(listTrackedChartIds), getChartKey).filter(
     (chartId) => platform === null || chartId.platform === platform,
   );
-  const comparisons = chartIds.flatMap((chartId) => selectComparison(database, chartId, clock.getNow()) ?? []);
+  const lastVersions = chartIds.map((chartId) => selectLastVersions(database, chartId, clock.getNow()));
+  const comparisons = lastVersions.flatMap(({ chartId, previous, current }) =>
+    current && isValidBaseline(previous) ? { chartId, previous, current } : [],
+  );
 
   // Versions hold only ids. The much larger entries are read once per chart, and only for the returned moves.
   const getEntries = memoize((chartId: ChartId) => selectKnownEntries(database, chartId), getChartKey);
@@ -57,5 +61,6 @@ export const getTopMovers = (
     falling: createMovers(falling),
     chartCount: chartIds.length,
     comparedChartCount: comparisons.length,
+    oldestListTakenAt: min(lastVersions.flatMap(({ current }) => current?.takenAt ?? [])) ?? null,
   };
 };
