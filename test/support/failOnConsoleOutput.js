@@ -1,5 +1,9 @@
-// The toast library renders React Native's deprecated SafeAreaView.
-const IGNORED_MESSAGES = [/SafeAreaView has been deprecated/];
+const IGNORED_MESSAGES = [
+  // The toast library renders React Native's deprecated SafeAreaView.
+  /SafeAreaView has been deprecated/,
+  // Jest loads the CommonJS build of Swipeable, whose callbacks the worklets plugin misses. Metro loads its source.
+  /Some of the callbacks in the gesture are worklets/,
+];
 
 let messages;
 
