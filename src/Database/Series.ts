@@ -1,4 +1,4 @@
-import groupBy from "lodash/groupBy";
+import memoize from "lodash/memoize";
 import { getChartKey, parseChartKey } from "../Model/Chart";
 import type { SeriesId, SeriesState, Snapshot } from "../Model/Snapshot";
 import type { Database, SqlValue } from "./Database";
@@ -36,35 +36,38 @@ export const selectRefreshTimes = (database: Database): Map<string, Map<string, 
   return refreshTimes;
 };
 
-type StateRow = Snapshot & { chart_key: string; refreshed_at: number };
+/** Builds a `Snapshot` as JSON. Several snapshots in one row cross from SQLite to JavaScript faster than a row each. */
+export const SNAPSHOT_JSON = "json_object('takenAt', taken_at, 'rank', rank, 'depth', depth)";
 
-const getSnapshot = ({ takenAt, rank, depth }: StateRow): Snapshot => ({ takenAt, rank, depth });
+/** Snapshots after the refresh time were taken while the system clock was ahead, and are not current. */
+const CURRENT_SNAPSHOTS = `
+  SELECT ${SNAPSHOT_JSON} FROM snapshots WHERE series_id = series.id AND taken_at <= refreshed_at
+  ORDER BY taken_at DESC`;
 
-/**
- * Every series of the app that has a snapshot, including the ones that are no longer tracked, with its last two.
- * Snapshots after the refresh time were taken while the system clock was ahead, and are not current.
- */
-export const selectSeriesStates = (database: Database, appId: string): SeriesState[] => {
-  const rows = database.selectAll<StateRow>(
-    `SELECT chart_key, refreshed_at, taken_at AS takenAt, rank, depth
-     FROM series JOIN snapshots ON series_id = series.id AND taken_at IN (
-       SELECT taken_at FROM snapshots WHERE series_id = series.id AND taken_at <= series.refreshed_at
-       ORDER BY taken_at DESC LIMIT 2
-     )
-     WHERE app_id = ? ORDER BY chart_key, taken_at DESC`,
-    [appId],
+type StateJson = Omit<SeriesState, "chartId" | "latest"> & { chartKey: string; latest: Snapshot | null };
+
+/** `selectSeriesStates` for several apps in one statement, keyed by app id. */
+export const selectSeriesStatesByApp = (database: Database, appIds: string[]): Map<string, SeriesState[]> => {
+  const rows = database.selectAll<{ app_id: string; states: string }>(
+    `SELECT app_id, json_group_array(json_object(
+       'chartKey', chart_key,
+       'refreshedAt', refreshed_at,
+       'latest', json((${CURRENT_SNAPSHOTS} LIMIT 1)),
+       'previous', json((${CURRENT_SNAPSHOTS} LIMIT 1 OFFSET 1))
+     )) AS states
+     FROM series WHERE app_id IN (SELECT value FROM json_each(?)) GROUP BY app_id`,
+    [JSON.stringify(appIds)],
   );
-  return Object.values(groupBy(rows, "chart_key")).flatMap(([latest, previous]) =>
-    latest
-      ? {
-          chartId: parseChartKey(latest.chart_key),
-          refreshedAt: latest.refreshed_at,
-          latest: getSnapshot(latest),
-          previous: previous ? getSnapshot(previous) : null,
-        }
-      : [],
-  );
+  // Apps share most of their charts.
+  const getChartId = memoize(parseChartKey);
+  const convertState = ({ chartKey, refreshedAt, latest, previous }: StateJson) =>
+    latest ? { chartId: getChartId(chartKey), refreshedAt, latest, previous } : [];
+  return new Map(rows.map((row) => [row.app_id, (JSON.parse(row.states) as StateJson[]).flatMap(convertState)]));
 };
+
+/** Every series of the app that has a snapshot, including the ones that are no longer tracked, with its last two. */
+export const selectSeriesStates = (database: Database, appId: string): SeriesState[] =>
+  selectSeriesStatesByApp(database, [appId]).get(appId) ?? [];
 
 /** Deletes the app's series, with their snapshots and alerts, except those for `retainedChartKeys`. */
 export const deleteSeriesExcept = (database: Database, appId: string, retainedChartKeys: string[]): void =>

@@ -1,7 +1,10 @@
+import compact from "lodash/compact";
 import maxBy from "lodash/maxBy";
+import range from "lodash/range";
+import sortedUniqBy from "lodash/sortedUniqBy";
 import type { SeriesId, Snapshot } from "../Model/Snapshot";
 import { selectFirst, type Database } from "./Database";
-import { getSeriesParameters, SERIES_ROW_ID, upsertSeries } from "./Series";
+import { getSeriesParameters, SERIES_ROW_ID, SNAPSHOT_JSON, upsertSeries } from "./Series";
 
 const END_OF_TIME = Number.MAX_SAFE_INTEGER;
 
@@ -45,23 +48,33 @@ export const selectLatestSnapshot = (database: Database, seriesId: SeriesId, to 
     to,
   ]);
 
-/** The last snapshot in each of `sampleCount` equal parts of the time from the first snapshot in the range to `to`. */
+/**
+ * For each of `seriesIds`, the distinct snapshots that were current at `stepCount` equal steps over its last
+ * `durationMs`, or over its whole history when that is shorter. Costs one index lookup per step.
+ */
 export const selectSampledSnapshots = (
   database: Database,
-  seriesId: SeriesId,
-  { from, to, sampleCount }: { from: number; to: number; sampleCount: number },
-): Snapshot[] =>
-  // SQLite takes the bare columns of a max() aggregate from the row that has the maximum.
-  database.selectAll<Snapshot>(
-    `WITH bounds AS MATERIALIZED (
-       SELECT series_id AS id, taken_at AS start_at, CAST(? AS INTEGER) AS end_at FROM snapshots
-       WHERE series_id = ${SERIES_ROW_ID} AND taken_at >= ? ORDER BY taken_at LIMIT 1
+  seriesIds: SeriesId[],
+  { durationMs, stepCount }: { durationMs: number; stepCount: number },
+): Snapshot[][] => {
+  const fractions = range(stepCount + 1).map((step) => step / stepCount);
+  const rows = database.selectAll<{ snapshots: string }>(
+    `WITH spans AS MATERIALIZED (
+       SELECT request.key AS request_index, series.id, refreshed_at AS end_at,
+         (SELECT min(taken_at) FROM snapshots WHERE series_id = series.id AND taken_at >= refreshed_at - ?) AS start_at
+       FROM json_each(?) AS request LEFT JOIN series ON app_id = request.value ->> 0 AND chart_key = request.value ->> 1
      )
-     SELECT max(taken_at) AS takenAt, rank, depth
-     FROM bounds CROSS JOIN snapshots ON series_id = id AND taken_at BETWEEN start_at AND end_at
-     GROUP BY (taken_at - start_at) * CAST(? AS INTEGER) / (end_at - start_at + 1)`,
-    [to, ...getSeriesParameters(seriesId), from, sampleCount],
+     SELECT (
+       SELECT json_group_array(json((
+         SELECT ${SNAPSHOT_JSON} FROM snapshots
+         WHERE series_id = spans.id AND taken_at <= round(start_at + (end_at - start_at) * fraction.value)
+         ORDER BY taken_at DESC LIMIT 1
+       ))) FROM json_each(?) AS fraction
+     ) AS snapshots FROM spans ORDER BY request_index`,
+    [durationMs, JSON.stringify(seriesIds.map(getSeriesParameters)), JSON.stringify(fractions)],
   );
+  return rows.map((row) => sortedUniqBy(compact(JSON.parse(row.snapshots) as (Snapshot | null)[]), "takenAt"));
+};
 
 /** The condition on `series_id` turns a table scan into one primary key range per series. */
 export const deleteSnapshotsBefore = (database: Database, cutoff: number): void =>

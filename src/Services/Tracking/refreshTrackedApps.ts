@@ -71,7 +71,11 @@ const refreshDueCharts = async (
   // First, because a new price or category changes which charts an app is in.
   await updateAppDetails(context, abortController.signal);
   const { dueTargets, nextRefreshAt } = planRefresh(context, getMaxAgeMs(context, trigger));
-  if (dueTargets.length === 0) return { kind: "upToDate", nextRefreshAt };
+  if (dueTargets.length === 0) {
+    // Nothing is left to retry, so the last failure no longer applies.
+    refreshStore.setState({ lastAttempt: null });
+    return { kind: "upToDate", nextRefreshAt };
+  }
 
   const result = await fetchCharts(context, dueTargets, abortController);
   pruneHistory(context);
