@@ -1,0 +1,80 @@
+import { StyleSheet, View } from "react-native";
+import { AppIcon } from "../../Components/AppIcon";
+import { AppText } from "../../Components/AppText";
+import { Card } from "../../Components/Card";
+import { Sparkline } from "../../Components/Chart/Sparkline";
+import { RankChangeLabel } from "../../Components/RankChangeLabel";
+import { Skeleton } from "../../Components/Skeleton";
+import { formatPosition } from "../../Model/Rank";
+import { getSeriesChange, type SeriesState, type Snapshot } from "../../Model/Snapshot";
+import { formatAge } from "../../Model/Time";
+import { getSummaryCaption, type TrackingSummary } from "../../Model/TrackingSummary";
+import { GAP } from "../../Theme/Layout";
+import { useTheme } from "../../Theme/ThemeContext";
+
+const SPARKLINE_WIDTH = 100;
+const RANK_LINE_HEIGHT = 36;
+
+const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot[]; now: number }) => {
+  const theme = useTheme();
+  const change = getSeriesChange(series);
+  const hasTrend = trend.length > 1 && trend.some(({ rank }) => rank !== null);
+  return (
+    <View style={styles.rankLine}>
+      <View style={styles.rank}>
+        <AppText variant="largeNumber" color={series.latest.rank === null ? "secondaryText" : "primary"} isTabular>
+          {formatPosition(series.latest)}
+        </AppText>
+        {change && <RankChangeLabel change={change} />}
+      </View>
+      <AppText variant="caption" color="secondaryText" style={styles.age}>
+        {formatAge(series.refreshedAt, now)}
+      </AppText>
+      {hasTrend && (
+        <Sparkline snapshots={trend} color={theme.primary} width={SPARKLINE_WIDTH} height={RANK_LINE_HEIGHT} />
+      )}
+    </View>
+  );
+};
+
+const LoadingLine = () => (
+  <View style={[styles.rankLine, styles.loadingLine]}>
+    <Skeleton width={72} height={26} radius={8} />
+    <Skeleton width={SPARKLINE_WIDTH} height={14} />
+  </View>
+);
+
+type TrackedAppCardProps = { summary: TrackingSummary; now: number; isLoading: boolean };
+
+/** Wears the primary colour, so place it in the app's `AccentTheme`. */
+export const TrackedAppCard = ({ summary, now, isLoading }: TrackedAppCardProps) => {
+  const { app, bestSeries, trend } = summary;
+  return (
+    <Card accentColor={useTheme().primary}>
+      <View style={styles.content}>
+        <View style={styles.header}>
+          <AppIcon app={app} size={44} />
+          <View style={styles.headerText}>
+            <AppText variant="title" numberOfLines={1}>
+              {app.name}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {isLoading ? "Checking the charts…" : getSummaryCaption(summary)}
+            </AppText>
+          </View>
+        </View>
+        {isLoading ? <LoadingLine /> : bestSeries && <RankLine series={bestSeries} trend={trend} now={now} />}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: 6, marginVertical: -2 },
+  header: { flexDirection: "row", alignItems: "center", gap: GAP },
+  headerText: { flex: 1 },
+  rankLine: { minHeight: RANK_LINE_HEIGHT, flexDirection: "row", alignItems: "center", gap: GAP },
+  loadingLine: { justifyContent: "space-between" },
+  rank: { flexDirection: "row", alignItems: "center", gap: 8 },
+  age: { flex: 1, textAlign: "right" },
+});
