@@ -4,7 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ChartId } from "../Model/Chart";
 import type { CountryCode } from "../Model/Country";
 import type { StorePlatform } from "../Model/Platform";
-import type { StoreApp } from "../Model/StoreApp";
+import type { SharedRank } from "../Model/ShareCard";
 
 export type TabRoutes = {
   Search: undefined;
@@ -22,12 +22,7 @@ export type RootRoutes = {
   CompetitorPicker: { appId: string };
   Alerts: undefined;
   Keywords: { appId: string; country?: CountryCode };
-  ShareCard: {
-    app: Pick<StoreApp, "id" | "name" | "seller" | "iconUrl">;
-    chartId: ChartId;
-    rank: number;
-    rankedAt: number;
-  };
+  ShareCard: SharedRank;
   WidgetSettings: undefined;
   Backup: undefined;
 };
