@@ -17,7 +17,7 @@ type QueueStatus = {
   spacingMs: number;
 };
 
-const MAX_IN_FLIGHT = 5;
+export const MAX_IN_FLIGHT = 5;
 const MIN_SPACING_MS = 200;
 /** 40 requests a minute, the highest rate at which the chart feeds are known never to refuse. */
 const MAX_SPACING_MS = 1500;

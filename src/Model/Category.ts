@@ -62,6 +62,9 @@ const CATEGORY_NAMES = new Map([
 
 export const getCategoryName = (categoryId: number): string => CATEGORY_NAMES.get(categoryId) ?? "Other";
 
+/** For a table column: "Puzzle" for "Puzzle Games", "Health" for "Health & Fitness". */
+export const getShortCategoryName = (categoryId: number): string => getCategoryName(categoryId).replace(/ .*/, "");
+
 export const isGameSubgenre = (categoryId: number): boolean => GAME_SUBGENRES.some(({ id }) => id === categoryId);
 
 /** Overall and the categories with a chart on `platform`: 26 on iPhone and iPad. */

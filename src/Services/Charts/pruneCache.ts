@@ -2,6 +2,8 @@ import { deleteChartsBefore } from "../../Database/Charts";
 import { pruneChartVersions } from "../../Database/ChartVersions";
 import { runInTransaction } from "../../Database/Database";
 import { deleteListingsBefore } from "../../Database/Listings";
+import { deleteCountryScansBefore } from "../../Database/ScanResults";
+import { SCAN_RETENTION_MS } from "../../Model/Scan";
 import { DAY_MS, HOUR_MS } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 
@@ -15,6 +17,7 @@ export const pruneCache = ({ database, clock }: AppContext): void => {
     deleteChartsBefore(database, now - DAY_MS, false);
     deleteChartsBefore(database, now - CACHE_RETENTION_MS, true);
     pruneChartVersions(database, now - ALL_VERSIONS_RETENTION_MS, now - CACHE_RETENTION_MS);
+    deleteCountryScansBefore(database, now - SCAN_RETENTION_MS);
     deleteListingsBefore(database, now - CACHE_RETENTION_MS);
   });
 };
