@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
-import type { ChartId } from "../Model/Chart";
+import type { ChartId, ChartList } from "../Model/Chart";
 import type { CountryCode } from "../Model/Country";
 import type { StorePlatform } from "../Model/Platform";
 import type { SharedRank } from "../Model/ShareCard";
@@ -16,7 +16,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  AppDetail: { appId: string; country?: CountryCode; platform?: StorePlatform; startsScan?: boolean };
+  AppDetail: { appId: string; country?: CountryCode; platform?: StorePlatform; list?: ChartList; startsScan?: boolean };
   TrackedDetail: { appId: string; chartId?: ChartId };
   Compare: { appId: string; chartId: ChartId };
   CompetitorPicker: { appId: string };
