@@ -12,7 +12,6 @@ import { HOUR_MS, SECOND_MS } from "../../src/Model/Time";
 import type { FakeOutcome, FakeRequest, FakeResponse, FakeServer } from "./FakeHttp";
 import { createErrorResponse, createSalesRow, serializeSalesReport } from "./SalesWireFormat";
 
-const PUBLICATION_DELAY_MS = 8 * HOUR_MS;
 const MAX_TOKEN_LIFETIME_SECONDS = 20 * 60;
 const REQUIRED_FILTERS = { frequency: "DAILY", reportType: "SALES", reportSubType: "SUMMARY" };
 
@@ -54,6 +53,8 @@ export type SalesRequest = FakeRequest & { day: ReportDay };
 export type FakeSalesApi = FakeServer & {
   /** The only credentials that are accepted. Null revokes the key. */
   credentials: SalesCredentials | null;
+  /** The time from the end of a Pacific day until its report is available. */
+  publicationDelayMs: number;
   /** Every request received, oldest first. */
   requests: SalesRequest[];
   /** Assign a function to give days their rows. A day without rows answers "no sales". */
@@ -93,7 +94,7 @@ const isReportRequest = ({ url, headers }: FakeRequest): boolean =>
   headers.accept === "application/a-gzip" &&
   Object.entries(REQUIRED_FILTERS).every(([name, value]) => url.searchParams.get(`filter[${name}]`) === value);
 
-/** The salesReports endpoint. It verifies the token, and publishes a day's report at 08:00 Pacific the next day. */
+/** The salesReports endpoint. It verifies the token and the filters. */
 export const createFakeSalesApi = (clock: Clock): FakeSalesApi => {
   const createResponse = (request: SalesRequest): FakeResponse => {
     const { credentials } = api;
@@ -105,7 +106,7 @@ export const createFakeSalesApi = (clock: Clock): FakeSalesApi => {
     const vendorNumber = request.url.searchParams.get("filter[vendorNumber]") ?? "";
     if (!/^\d{8}$/.test(vendorNumber)) return SALES_FAULTS.invalidVendor;
     if (vendorNumber !== credentials.vendorNumber) return SALES_FAULTS.serverError;
-    if (request.day >= getPacificDay(clock.getNow() - PUBLICATION_DELAY_MS)) return SALES_FAULTS.pending;
+    if (request.day >= getPacificDay(clock.getNow() - api.publicationDelayMs)) return SALES_FAULTS.pending;
     const rows = api.getRows(request.day);
     return rows.length > 0 ? createReportResponse(rows) : SALES_FAULTS.noSales;
   };
@@ -113,6 +114,7 @@ export const createFakeSalesApi = (clock: Clock): FakeSalesApi => {
   const api: FakeSalesApi = {
     latencyMs: 0,
     credentials: null,
+    publicationDelayMs: 8 * HOUR_MS,
     requests: [],
     getRows: () => [],
     getFault: () => null,

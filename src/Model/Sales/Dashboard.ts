@@ -26,7 +26,8 @@ export type SalesDashboard = {
   days: TrendDay[];
   /** The days that Apple has not published yet, in or after the window, oldest first. */
   pendingDays: ReportDay[];
-  missingDayCount: number;
+  /** The days in the window that never loaded, oldest first. */
+  missingDays: ReportDay[];
   totals: SalesTotals;
   topApps: TopApp[];
   topTerritories: TopTerritory[];
@@ -88,7 +89,7 @@ export const buildDashboard = (
     lastDay,
     days,
     pendingDays: [...reports.keys()].filter((day) => day >= firstDay && reports.get(day)?.status === "pending").sort(),
-    missingDayCount: days.filter(({ status }) => status === "missing").length,
+    missingDays: windowDays.filter((day) => !reports.has(day)),
     totals: orderProceeds(sumTotals(summaries), homeCurrency),
     topApps: getTopApps(summaries, homeCurrency),
     topTerritories: getTopTerritories(summaries),

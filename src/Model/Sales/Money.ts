@@ -1,5 +1,6 @@
 import Big from "big.js";
 import memoize from "lodash/memoize";
+import { getCountryFlag } from "../Country";
 
 /** `amount` is an exact decimal, and `currency` an ISO 4217 code. */
 export type Money = { currency: string; amount: string };
@@ -21,3 +22,6 @@ export const formatMoney = ({ currency, amount }: Money): string => {
     .replace(/^\d+/, (integerDigits) => integerDigits.replace(/\B(?=(\d{3})+$)/g, ","));
   return (new Big(amount).lt(0) ? "-" : "") + zeroText.replace(/0(\.0+)?/, digits);
 };
+
+/** An ISO 4217 code starts with the code of its country, or with "EU". */
+export const getCurrencyFlag = (currency: string): string => getCountryFlag(currency.slice(0, 2));

@@ -3,6 +3,7 @@ import { format } from "date-fns/format";
 import { parse } from "date-fns/parse";
 import { parseISO } from "date-fns/parseISO";
 import range from "lodash/range";
+import { formatCount } from "../Format";
 import { formatDay } from "../Time";
 
 /** A calendar day in Pacific Time as "YYYY-MM-DD". Days compare as strings. */
@@ -11,6 +12,7 @@ export type ReportDay = string;
 export const WINDOW_DAY_COUNT = 30;
 
 const DAY_PATTERN = "yyyy-MM-dd";
+const NO_BREAK_SPACE = "\u00A0";
 
 const pacificDateFormat = new Intl.DateTimeFormat("en-US", {
   timeZone: "America/Los_Angeles",
@@ -31,6 +33,12 @@ export const listWindowDays = (lastDay: ReportDay): ReportDay[] =>
 
 /** "Jan 8" */
 export const formatReportDay = (day: ReportDay): string => formatDay(parseISO(day).getTime());
+
+/** "Jan 8", "Jan 8 and Jan 9", and from three days on their count. */
+export const formatReportDays = (days: ReportDay[]): string =>
+  days.length > 2
+    ? formatCount(days.length, "day")
+    : days.map((day) => formatReportDay(day).replace(" ", NO_BREAK_SPACE)).join(" and ");
 
 /** "Fri, Jan 8" */
 export const formatReportWeekday = (day: ReportDay): string => format(parseISO(day), "EEE, MMM d");

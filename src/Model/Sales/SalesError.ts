@@ -1,8 +1,7 @@
 import { UserError } from "../Errors";
 
 const MESSAGES = {
-  rejected:
-    "Credentials rejected. Check that the Issuer ID, Key ID and key belong to one Team key that hasn't been revoked, and that your phone's clock is right.",
+  rejected: "Credentials rejected. The key may be revoked, an ID mistyped, or your phone's clock wrong.",
   insufficientRole: "This key can't read sales. Make a Team key with the Sales and Reports, Finance or Admin role.",
   agreementMissing: "Your Account Holder needs to accept a new agreement in App Store Connect, under Business.",
   invalidVendor: "Apple doesn't recognize this vendor number. Copy it from Payments and Financial Reports.",
@@ -43,6 +42,9 @@ const SINGLE_REQUEST_KINDS: readonly SalesErrorKind[] = [
 /** True when other credentials are the remedy. */
 export const isCredentialError = (error: unknown): boolean =>
   error instanceof SalesError && CREDENTIAL_KINDS.includes(error.kind);
+
+export const isConnectionError = (error: unknown): boolean =>
+  error instanceof SalesError && (error.kind === "offline" || error.kind === "timeout");
 
 /** True when the request for another day can still succeed. */
 export const isSingleRequestError = (error: unknown): boolean =>
