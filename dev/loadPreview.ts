@@ -8,6 +8,7 @@ import { createDemoCatalog } from "./Catalog/DemoCatalog";
 import { createPreviewControls } from "./Panel/PreviewControls";
 import type { PreviewOptions } from "./PreviewOptions";
 import { SCENARIOS } from "./Scenarios";
+import { serveDemoSales } from "./Scenarios/sales";
 
 const LATENCY_MS = 150;
 
@@ -38,6 +39,7 @@ export const loadPreview = async ({ scenarioName, appStoreUrl, salesUrl }: Previ
   if (appStoreUrl) fakes.appStoreHttp = axios.create({ baseURL: appStoreUrl });
   if (salesUrl) fakes.salesHttp = axios.create({ baseURL: salesUrl });
   fakes.fakeAppStore.latencyMs = LATENCY_MS;
+  serveDemoSales(fakes);
   await scenario(fakes, await loadAppContext(fakes));
   return { dependencies: fakes, controls: createPreviewControls(fakes, enterForeground) };
 };
