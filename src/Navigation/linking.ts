@@ -1,12 +1,20 @@
 import { StackActions, useNavigationContainerRef, type NavigationContainerRef } from "@react-navigation/native";
 import { useEffect, useState } from "react";
+import type { Database } from "../Database/Database";
 import { selectTrackedApp } from "../Database/TrackedApps";
 import { useAppContext } from "../Hooks/useAppContext";
+import { getChartKey, type ChartId } from "../Model/Chart";
 import { parseDeepLink, type DeepLink } from "../Model/DeepLinks";
+import { listTrackedChartIds } from "../Model/TrackedApp";
 import type { AppContext } from "../Services/AppContext";
 import type { RootRoutes } from "./Routes";
 
 type Navigation = NavigationContainerRef<RootRoutes>;
+
+const isTracked = (database: Database, appId: string, chartId: ChartId | undefined): boolean => {
+  const app = selectTrackedApp(database, appId);
+  return app !== null && (!chartId || listTrackedChartIds(app).map(getChartKey).includes(getChartKey(chartId)));
+};
 
 /** Closes every modal first: iOS cannot reorder presented screens, so the target must not already be in the stack. */
 const openLink = (navigation: Navigation, { database, widgetHost }: AppContext, link: DeepLink): void => {
@@ -29,8 +37,8 @@ const openLink = (navigation: Navigation, { database, widgetHost }: AppContext, 
     case "trackedApp": {
       const { appId, chartId } = link;
       showTab({ screen: "Tracking", params: { segment: "apps" } });
-      if (selectTrackedApp(database, appId)) return navigation.navigate("TrackedDetail", { appId, chartId });
-      // App Detail can show a deleted app, and offers to track it again.
+      if (isTracked(database, appId, chartId)) return navigation.navigate("TrackedDetail", { appId, chartId });
+      // App Detail can show any app in any chart, and offers to track it.
       return navigation.navigate("AppDetail", { appId, country: chartId?.country, platform: chartId?.platform });
     }
   }

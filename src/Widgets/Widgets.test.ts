@@ -45,14 +45,14 @@ describe("App Rank", () => {
     await updateWidgets(await createWidgetScenario(8));
 
     expect(renderWidget("AppRank", { slot: "second" })).toMatchObject({
-      texts: ["Choose an app", "Tap to pick one you track"],
+      texts: ["Choose an app", "From the apps you track"],
       url: "chartcrest://widgets",
     });
   });
 });
 
 describe("My Apps", () => {
-  const UNSET_ROW = ["Choose an app", "Tap to pick one you track"];
+  const UNSET_ROW = ["Choose an app", "From the apps you track"];
 
   test("shows a ranked app, and asks for an app in each unset slot", async () => {
     await updateWidgets(await createWidgetScenario(8, 11));

@@ -96,7 +96,7 @@ const SlotCountryChip = ({ label, countries, country, onChange }: SlotCountryChi
     label: `${getCountryFlag(code)} ${getShortCountryName(code)}`,
   }));
   // The app can stop tracking the slot's country.
-  const prompt = countries.includes(country) ? [] : [{ value: country, label: "Choose a country" }];
+  const prompt = countries.includes(country) ? [] : [{ value: country, label: "Country" }];
   return (
     <View style={styles.countryChip}>
       <PickerChip

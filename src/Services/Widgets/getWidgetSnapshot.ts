@@ -25,7 +25,7 @@ type WidgetSlot = Settings["widgetSlots"][number];
 
 const describeSlot = (database: Database, slot: WidgetSlot): { row: WidgetRow; asOf?: number } => {
   const app = slot && selectTrackedApp(database, slot.appId);
-  if (!app) return { row: createPlaceholderRow("Choose an app", "Tap to pick one you track", WIDGET_SETTINGS_LINK) };
+  if (!app) return { row: createPlaceholderRow("Choose an app", "From the apps you track", WIDGET_SETTINGS_LINK) };
   if (!app.countries.includes(slot.country)) {
     return { row: createPlaceholderRow("Choose a country", app.name, WIDGET_SETTINGS_LINK) };
   }
