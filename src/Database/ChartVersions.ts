@@ -1,6 +1,13 @@
 import { getChartKey, type ChartId, type ChartVersion } from "../Model/Chart";
 import type { Database } from "./Database";
 
+export type VersionRow = { taken_at: number; app_ids: string };
+
+export const convertVersionRow = (row: VersionRow): ChartVersion => ({
+  takenAt: row.taken_at,
+  appIds: JSON.parse(row.app_ids) as string[],
+});
+
 export const insertChartVersion = (database: Database, chartId: ChartId, version: ChartVersion): void =>
   database.execute("INSERT OR REPLACE INTO chart_versions (chart_key, taken_at, app_ids) VALUES (?, ?, ?)", [
     getChartKey(chartId),
@@ -15,11 +22,11 @@ export const selectChartVersions = (
   { before = Number.MAX_SAFE_INTEGER, limit = -1 } = {},
 ): ChartVersion[] =>
   database
-    .selectAll<{ taken_at: number; app_ids: string }>(
+    .selectAll<VersionRow>(
       "SELECT taken_at, app_ids FROM chart_versions WHERE chart_key = ? AND taken_at < ? ORDER BY taken_at DESC LIMIT ?",
       [getChartKey(chartId), before, limit],
     )
-    .map((row) => ({ takenAt: row.taken_at, appIds: JSON.parse(row.app_ids) as string[] }));
+    .map(convertVersionRow);
 
 /**
  * Before `dailyCutoff`, keeps the last version of each local calendar day; before `deleteCutoff`, none.

@@ -30,6 +30,8 @@ export type TopMovers = Record<MoveDirection, Mover[]> & {
   comparedChartCount: number;
   /** When the oldest current list of a tracked chart was first fetched, or null when none is stored. */
   oldestListTakenAt: number | null;
+  /** The newest fetch of a tracked chart, or null when none is stored. */
+  lastFetchedAt: number | null;
 };
 
 const createMove = (

@@ -20,8 +20,8 @@ export const ChartsScreen = ({ navigation }: TabProps<"Charts">) => {
   const isOnline = useIsOnline();
   const now = useNow();
 
-  const openApp = (appId: string) =>
-    navigation.navigate("AppDetail", { appId, country: chartId.country, platform: chartId.platform });
+  const { country, platform, list } = chartId;
+  const openApp = (appId: string) => navigation.navigate("AppDetail", { appId, country, platform, list });
 
   const refreshControl = <PullToRefresh refreshing={isRefreshing} onRefresh={startRefresh} />;
 

@@ -1,11 +1,9 @@
-import memoize from "lodash/memoize";
+import max from "lodash/max";
 import min from "lodash/min";
 import uniqBy from "lodash/uniqBy";
-import { selectChart } from "../../Database/Charts";
-import { selectChartVersions } from "../../Database/ChartVersions";
-import type { Database } from "../../Database/Database";
+import { selectChartEntry, selectLastVersions } from "../../Database/ChartComparisons";
 import { selectTrackedApps } from "../../Database/TrackedApps";
-import { getChartKey, type ChartEntry, type ChartId } from "../../Model/Chart";
+import { getChartKey } from "../../Model/Chart";
 import { isValidBaseline } from "../../Model/DailyChart";
 import type { StorePlatform } from "../../Model/Platform";
 import { findTopMoves, type ChartMove, type Mover, type TopMovers } from "../../Model/TopMovers";
@@ -21,36 +19,24 @@ type TopMoversOptions = {
   limit?: number;
 };
 
-const selectLastVersions = (database: Database, chartId: ChartId, now: number) => {
-  // A version after `now` was stored while the system clock was ahead, and is not the current list.
-  const [current, previous] = selectChartVersions(database, chartId, { before: now + 1, limit: 2 });
-  return { chartId, previous, current };
-};
-
-const selectKnownEntries = (database: Database, chartId: ChartId): ChartEntry[] => {
-  const chart = selectChart(database, chartId);
-  return chart ? [...chart.entries, ...chart.departedEntries] : [];
-};
-
 /** Compares the last two different lists of every tracked chart. Reads the database only. */
 export const getTopMovers = (
-  { database, clock }: AppContext,
+  { database }: AppContext,
   { platform = null, limit = DEFAULT_MOVER_LIMIT }: TopMoversOptions = {},
 ): TopMovers => {
   const trackedApps = selectTrackedApps(database);
   const chartIds = uniqBy(trackedApps.flatMap(listTrackedChartIds), getChartKey).filter(
     (chartId) => platform === null || chartId.platform === platform,
   );
-  const lastVersions = chartIds.map((chartId) => selectLastVersions(database, chartId, clock.getNow()));
+  const lastVersions = selectLastVersions(database, chartIds);
   const comparisons = lastVersions.flatMap(({ chartId, previous, current }) =>
-    current && isValidBaseline(previous) ? { chartId, previous, current } : [],
+    isValidBaseline(previous) ? { chartId, previous, current } : [],
   );
 
-  // Versions hold only ids. The much larger entries are read once per chart, and only for the returned moves.
-  const getEntries = memoize((chartId: ChartId) => selectKnownEntries(database, chartId), getChartKey);
+  // Versions hold only ids, so the name and icon are read separately, and only for the returned moves.
   const createMovers = (moves: ChartMove[]): Mover[] =>
     moves.flatMap((move) => {
-      const entry = getEntries(move.chartId).find(({ appId }) => appId === move.appId);
+      const entry = selectChartEntry(database, move.chartId, move.appId, move.to.rank);
       const isTracked = trackedApps.some(({ id }) => id === move.appId);
       return entry ? { ...move, name: entry.name, iconUrl: entry.iconUrl, isTracked } : [];
     });
@@ -61,6 +47,7 @@ export const getTopMovers = (
     falling: createMovers(falling),
     chartCount: chartIds.length,
     comparedChartCount: comparisons.length,
-    oldestListTakenAt: min(lastVersions.flatMap(({ current }) => current?.takenAt ?? [])) ?? null,
+    oldestListTakenAt: min(lastVersions.map(({ current }) => current.takenAt)) ?? null,
+    lastFetchedAt: max(lastVersions.map(({ fetchedAt }) => fetchedAt)) ?? null,
   };
 };

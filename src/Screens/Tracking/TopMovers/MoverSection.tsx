@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { AppText } from "../../../Components/AppText";
-import { Button } from "../../../Components/Button";
 import { Icon } from "../../../Components/Icon";
 import { ListSection } from "../../../Components/List";
-import { useNow } from "../../../Hooks/useNow";
+import { Touchable } from "../../../Components/Touchable";
 import type { MoveDirection, Mover } from "../../../Model/TopMovers";
+import { TOUCH_TARGET } from "../../../Theme/Layout";
 import { MoverRow } from "./MoverRow";
 
 /** Few enough that the first screen shows both directions. */
@@ -16,11 +16,10 @@ const HEADINGS = {
   falling: { title: "Falling", icon: "trending-down", emptyMessage: "No app fell in these charts." },
 } as const;
 
-type MoverSectionProps = { direction: MoveDirection; movers: Mover[]; onPressMover(mover: Mover): void };
+type MoverSectionProps = { direction: MoveDirection; movers: Mover[]; now: number; onPressMover(mover: Mover): void };
 
-export const MoverSection = ({ direction, movers, onPressMover }: MoverSectionProps) => {
+export const MoverSection = ({ direction, movers, now, onPressMover }: MoverSectionProps) => {
   const [isExpanded, setIsExpanded] = useState(false);
-  const now = useNow();
   const { title, icon, emptyMessage } = HEADINGS[direction];
   const visibleMovers = isExpanded ? movers : movers.slice(0, COLLAPSED_ROW_COUNT);
   const toggleLabel = isExpanded ? "Show fewer" : `Show top ${movers.length}`;
@@ -34,12 +33,15 @@ export const MoverSection = ({ direction, movers, onPressMover }: MoverSectionPr
             {title}
           </AppText>
           {movers.length > COLLAPSED_ROW_COUNT && (
-            <Button
-              variant="text"
-              label={toggleLabel}
+            <Touchable
+              aria-label={`${toggleLabel} ${direction} apps`}
               onPress={() => setIsExpanded(!isExpanded)}
               style={styles.toggle}
-            />
+            >
+              <AppText variant="label" color="primary">
+                {toggleLabel}
+              </AppText>
+            </Touchable>
           )}
         </View>
         {visibleMovers.map((mover) => (
@@ -56,8 +58,8 @@ export const MoverSection = ({ direction, movers, onPressMover }: MoverSectionPr
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 46, flexDirection: "row", alignItems: "center", gap: 8 },
+  header: { minHeight: TOUCH_TARGET, flexDirection: "row", alignItems: "center", gap: 8 },
   title: { flex: 1 },
-  toggle: { paddingHorizontal: 0 },
+  toggle: { minHeight: TOUCH_TARGET, justifyContent: "center" },
   emptyMessage: { paddingVertical: 16 },
 });

@@ -1,43 +1,65 @@
 import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
 import { Banner } from "../../../Components/Banner";
 import { PageScrollView } from "../../../Components/Page";
 import { PullToRefresh } from "../../../Components/PullToRefresh";
+import { useNow } from "../../../Hooks/useNow";
 import { useManualRefresh } from "../../../Hooks/useRefresh";
 import { useTopMovers } from "../../../Hooks/useTopMovers";
 import { formatCount, formatNumber } from "../../../Model/Format";
 import type { StorePlatform } from "../../../Model/Platform";
-import { MOVE_DIRECTIONS, type Mover } from "../../../Model/TopMovers";
+import { MOVE_DIRECTIONS, type Mover, type TopMovers } from "../../../Model/TopMovers";
 import type { TabProps } from "../../../Navigation/Routes";
+import { GAP } from "../../../Theme/Layout";
+import { RefreshBanner } from "../RefreshBanner";
 import { MoverSection } from "./MoverSection";
 import { TopMoversPlaceholder } from "./TopMoversPlaceholder";
+
+const describeCoverage = ({ chartCount, comparedChartCount }: TopMovers): string =>
+  `Comparing ${formatNumber(comparedChartCount)} of ${formatCount(chartCount, "chart")}. The rest need a second list.`;
 
 /** `platform` is the Tracking tab's filter; null is all platforms. */
 export const TopMoversList = ({ platform }: { platform: StorePlatform | null }) => {
   const navigation = useNavigation<TabProps<"Tracking">["navigation"]>();
   const movers = useTopMovers(platform);
   const { startRefresh, isRefreshing } = useManualRefresh();
+  const now = useNow();
   const { chartCount, comparedChartCount } = movers;
 
-  const openApp = ({ appId, chartId }: Mover) =>
-    navigation.navigate("AppDetail", { appId, country: chartId.country, platform: chartId.platform });
+  const openApp = ({ appId, chartId: { country, platform, list } }: Mover) =>
+    navigation.navigate("AppDetail", { appId, country, platform, list });
 
   return (
     <PageScrollView refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={startRefresh} />}>
-      {comparedChartCount === 0 ? (
-        <TopMoversPlaceholder movers={movers} platform={platform} onSearch={() => navigation.navigate("Search")} />
-      ) : (
-        <>
-          {comparedChartCount < chartCount && (
-            <Banner
-              tone="info"
-              message={`Comparing ${formatNumber(comparedChartCount)} of ${formatCount(chartCount, "chart")}. The rest need a second list.`}
-            />
-          )}
-          {MOVE_DIRECTIONS.map((direction) => (
-            <MoverSection key={direction} direction={direction} movers={movers[direction]} onPressMover={openApp} />
-          ))}
-        </>
-      )}
+      <View style={styles.content}>
+        {chartCount > 0 && <RefreshBanner lastUpdatedAt={movers.lastFetchedAt} now={now} onRetry={startRefresh} />}
+        {comparedChartCount === 0 ? (
+          <TopMoversPlaceholder
+            movers={movers}
+            platform={platform}
+            now={now}
+            onSearch={() => navigation.navigate("Search")}
+          />
+        ) : (
+          <View style={styles.sections}>
+            {comparedChartCount < chartCount && <Banner tone="info" message={describeCoverage(movers)} />}
+            {MOVE_DIRECTIONS.map((direction) => (
+              <MoverSection
+                key={direction}
+                direction={direction}
+                movers={movers[direction]}
+                now={now}
+                onPressMover={openApp}
+              />
+            ))}
+          </View>
+        )}
+      </View>
     </PageScrollView>
   );
 };
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  sections: { gap: GAP },
+});

@@ -1,18 +1,16 @@
 import { EmptyState } from "../../../Components/EmptyState";
-import { useNow } from "../../../Hooks/useNow";
 import { useSettings } from "../../../Hooks/useSettings";
 import { useTrackedApps } from "../../../Hooks/useTrackedApps";
 import { MAC_FEED_NOTICE } from "../../../Model/Chart";
 import { PLATFORM_NAMES, type StorePlatform } from "../../../Model/Platform";
 import { describeFirstComparison, type TopMovers } from "../../../Model/TopMovers";
 
-type TopMoversPlaceholderProps = { movers: TopMovers; platform: StorePlatform | null; onSearch(): void };
+type TopMoversPlaceholderProps = { movers: TopMovers; platform: StorePlatform | null; now: number; onSearch(): void };
 
 /** Explains why no chart can be compared. */
-export const TopMoversPlaceholder = ({ movers, platform, onSearch }: TopMoversPlaceholderProps) => {
+export const TopMoversPlaceholder = ({ movers, platform, now, onSearch }: TopMoversPlaceholderProps) => {
   const trackedApps = useTrackedApps();
   const { refreshHours } = useSettings();
-  const now = useNow();
 
   if (!trackedApps.some((app) => platform === null || app.trackedPlatforms.includes(platform))) {
     return (
@@ -20,7 +18,7 @@ export const TopMoversPlaceholder = ({ movers, platform, onSearch }: TopMoversPl
         icon="swap-vertical"
         title={`Track an app${platform ? ` on ${PLATFORM_NAMES[platform]}` : ""} to see Top Movers.`}
         message="They are the apps that rise and fall the most in the charts that you track."
-        action={{ label: "Search apps", icon: "magnify", onPress: onSearch }}
+        action={{ label: "Find an app", icon: "magnify", onPress: onSearch }}
       />
     );
   }
