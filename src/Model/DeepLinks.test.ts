@@ -11,12 +11,13 @@ test("a tracked app's link keeps its chart", () => {
   });
 });
 
-test("an app's link keeps its country and platform", () => {
+test("an app's link keeps its country, platform and list", () => {
   expect(parseDeepLink(getAppLink("42", CHART_ID))).toEqual({
     kind: "app",
     appId: "42",
     country: "JP",
     platform: "ipad",
+    list: "paid",
   });
 });
 
@@ -42,8 +43,8 @@ test.each(["watch|US|6001|free", "mac|US|36|paid", "iphone|US", "%"])("drops the
   expect(parseDeepLink(`chartcrest://tracked/42?chart=${chartKey}`)).toEqual({ kind: "trackedApp", appId: "42" });
 });
 
-test("drops an unknown country and platform", () => {
-  expect(parseDeepLink("chartcrest://app/42?country=XX&platform=watch")).toEqual({ kind: "app", appId: "42" });
+test("drops an unknown country, platform and list", () => {
+  expect(parseDeepLink("chartcrest://app/42?country=XX&platform=watch&list=new")).toEqual({ kind: "app", appId: "42" });
 });
 
 test.each(["chartcrest://", "chartcrest://sales", "https://example.com/movers", "exp+chartcrest://movers"])(

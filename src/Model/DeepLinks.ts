@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { chartKeySchema, getChartKey, type ChartId } from "./Chart";
+import { CHART_LISTS, chartKeySchema, getChartKey, type ChartId, type ChartList } from "./Chart";
 import { countrySchema, type CountryCode } from "./Country";
 import { PLATFORMS, type StorePlatform } from "./Platform";
 import { appIdSchema } from "./StoreApp";
@@ -14,14 +14,14 @@ export const WIDGET_SETTINGS_LINK = `${LINK_PREFIX}widgets`;
 export const getTrackedAppLink = (appId: string, chartId?: ChartId): string =>
   `${TRACKING_LINK}/${appId}${chartId ? `?chart=${encodeURIComponent(getChartKey(chartId))}` : ""}`;
 
-/** Opens any app, as the storefront and platform of `chartId` present it. */
-export const getAppLink = (appId: string, { country, platform }: ChartId): string =>
-  `${LINK_PREFIX}app/${appId}?country=${country}&platform=${platform}`;
+/** Opens any app, on the country, platform and list of a chart. */
+export const getAppLink = (appId: string, { country, platform, list }: ChartId): string =>
+  `${LINK_PREFIX}app/${appId}?country=${country}&platform=${platform}&list=${list}`;
 
 export type DeepLink =
   | { kind: "search" | "tracking" | "movers" | "widgets" }
   | { kind: "trackedApp"; appId: string; chartId?: ChartId }
-  | { kind: "app"; appId: string; country?: CountryCode; platform?: StorePlatform };
+  | { kind: "app"; appId: string; country?: CountryCode; platform?: StorePlatform; list?: ChartList };
 
 /** Captures the destination, the app id without the "id" prefix of App Store URLs, and the query. */
 const LINK_PATTERN = /^chartcrest:\/*([a-z]+)\/?(?:id)?([^?#]*?)\/?(?:\?([^#]*))?(?:#.*)?$/i;
@@ -46,6 +46,7 @@ export const parseDeepLink = (url: string): DeepLink | null => {
         appId,
         country: countrySchema.safeParse(parameters.get("country")?.toUpperCase()).data,
         platform: z.enum(PLATFORMS).safeParse(parameters.get("platform")?.toLowerCase()).data,
+        list: z.enum(CHART_LISTS).safeParse(parameters.get("list")?.toLowerCase()).data,
       };
     case "movers":
       return { kind: "movers" };

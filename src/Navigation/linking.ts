@@ -1,4 +1,5 @@
 import { StackActions, useNavigationContainerRef, type NavigationContainerRef } from "@react-navigation/native";
+import pick from "lodash/pick";
 import { useEffect, useState } from "react";
 import type { Database } from "../Database/Database";
 import { selectTrackedApp } from "../Database/TrackedApps";
@@ -31,15 +32,17 @@ const openLink = (navigation: Navigation, { database, widgetHost }: AppContext, 
       showTab({ screen: "Settings" });
       if (widgetHost.isSupported) navigation.navigate("WidgetSettings");
       return;
-    case "app":
+    case "app": {
+      const { kind, ...params } = link;
       showTab(undefined);
-      return navigation.navigate("AppDetail", { appId: link.appId, country: link.country, platform: link.platform });
+      return navigation.navigate("AppDetail", params);
+    }
     case "trackedApp": {
       const { appId, chartId } = link;
       showTab({ screen: "Tracking", params: { segment: "apps" } });
       if (isTracked(database, appId, chartId)) return navigation.navigate("TrackedDetail", { appId, chartId });
       // App Detail can show any app in any chart, and offers to track it.
-      return navigation.navigate("AppDetail", { appId, country: chartId?.country, platform: chartId?.platform });
+      return navigation.navigate("AppDetail", { appId, ...pick(chartId, "country", "platform", "list") });
     }
   }
 };

@@ -94,7 +94,7 @@ describe("Top Movers", () => {
     await updateWidgets(await createWidgetScenario(14, 8));
 
     expect(renderWidget("TopMovers").rowUrls.slice(0, 2)).toEqual([
-      "chartcrest://app/9000000013?country=US&platform=iphone",
+      "chartcrest://app/9000000013?country=US&platform=iphone&list=free",
       APP_URL,
     ]);
   });
