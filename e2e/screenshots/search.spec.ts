@@ -57,12 +57,11 @@ test("scan @main", async ({ page, preview }) => {
   await preview.capture("scan-running");
   await waitForScan(page, 40);
   await preview.capture("scan-finished");
-  await preview.press("Check all 26 categories");
-  await preview.capture("scan-check-all");
-  await preview.press("Cancel");
   await preview.press(/^Not ranked in/);
   await preview.getByText("Tap a rank").scrollIntoViewIfNeeded();
   await preview.capture("scan-table");
+  await preview.press("Check all 26 categories");
+  await preview.capture("scan-check-all");
 });
 
 test("scan of a game @main", async ({ page, preview }) => {

@@ -15,7 +15,7 @@ type AppIconProps = {
   onSettled?(): void;
 };
 
-const CORNER_RADIUS_RATIO = 0.225;
+export const ICON_RADIUS_RATIO = 0.225;
 
 /** An app's icon, or the first character of its name when there is none or it fails to load. */
 export const AppIcon = ({ app, size, pixelSize, onSettled }: AppIconProps) => {
@@ -24,7 +24,7 @@ export const AppIcon = ({ app, size, pixelSize, onSettled }: AppIconProps) => {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const requestedSize = pixelSize ?? (size * PixelRatio.get() > 180 ? 256 : 180);
   const url = app.iconUrl === null ? null : resizeIconUrl(app.iconUrl, requestedSize);
-  const frame = { width: size, height: size, borderRadius: size * CORNER_RADIUS_RATIO };
+  const frame = { width: size, height: size, borderRadius: size * ICON_RADIUS_RATIO };
 
   const handleError = () => {
     setFailedUrl(url);

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View, type DimensionValue } from "react-native";
 import { GAP, PILL_RADIUS } from "../Theme/Layout";
 import { useTheme } from "../Theme/ThemeContext";
+import { ICON_RADIUS_RATIO } from "./AppIcon";
 import { ListSection } from "./List";
 
 type SkeletonProps = { width: DimensionValue; height: number; radius?: number };
@@ -26,7 +27,7 @@ export const SkeletonRows = ({ rowCount, iconSize = 48, rowHeight, renderLeading
       {range(rowCount).map((index) => (
         <View key={index} style={[styles.row, { height: rowHeight ?? iconSize + 20 }]}>
           {renderLeading?.(index)}
-          <Skeleton width={iconSize} height={iconSize} radius={iconSize * 0.225} />
+          <Skeleton width={iconSize} height={iconSize} radius={iconSize * ICON_RADIUS_RATIO} />
           <View style={styles.lines}>
             <Skeleton width={`${70 - (index % 3) * 12}%`} height={14} />
             <Skeleton width={`${40 + (index % 2) * 10}%`} height={10} />

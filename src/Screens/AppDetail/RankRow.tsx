@@ -8,7 +8,7 @@ import { findCategoryCell, type CountryRank, type CountryScan } from "../../Mode
 import { applyOpacity, type Theme } from "../../Theme/Theme";
 import { useTheme } from "../../Theme/ThemeContext";
 import { getRankTier } from "./RankTier";
-import { COLUMN_GAP, type TableLayout } from "./TableLayout";
+import { COLUMN_GAP, type TableLayout } from "./useTableLayout";
 
 type RowProps = { scan: CountryScan; listCount: number; layout: TableLayout; onShare(rank: CountryRank): void };
 

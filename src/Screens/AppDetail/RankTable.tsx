@@ -9,7 +9,7 @@ import { GAP } from "../../Theme/Layout";
 import { RankRow } from "./RankRow";
 import { RankTableFooter } from "./RankTableFooter";
 import { RankTableHeader } from "./RankTableHeader";
-import { useTableLayout } from "./TableLayout";
+import { useTableLayout } from "./useTableLayout";
 
 type RankTableProps = {
   /** Scrolls with the table, above it. */
@@ -22,7 +22,7 @@ type RankTableProps = {
 };
 
 export const RankTable = ({ header, scans, categoryIds, listCount, unrankedCountries, onShare }: RankTableProps) => {
-  const layout = useTableLayout(categoryIds.length);
+  const layout = useTableLayout(categoryIds);
   const [chosenSort, setChosenSort] = useState<ScanSort | null>(null);
   const isChosenSortValid =
     chosenSort !== null && (chosenSort.column === "country" || categoryIds.includes(chosenSort.column));

@@ -6,7 +6,7 @@ import { Touchable } from "../../Components/Touchable";
 import { getCategoryName, getShortCategoryName } from "../../Model/Category";
 import type { ScanSort } from "../../Model/Scan";
 import { TOUCH_TARGET } from "../../Theme/Layout";
-import { COLUMN_GAP, type TableLayout } from "./TableLayout";
+import { COLUMN_GAP, type TableLayout } from "./useTableLayout";
 
 type SortProps = { sort: ScanSort; onChangeSort(sort: ScanSort): void };
 

@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Banner, OfflineBanner } from "../../Components/Banner";
 import { Card } from "../../Components/Card";
@@ -35,6 +36,9 @@ const getStats = ({ bestRanks, top10Count, scannedAt }: ScanSummary) => {
 const describeCoverage = (scans: CountryScan[], { scannedAt }: ScanSummary, now: number): string => {
   const checkedScans = scans.filter((scan) => !scan.isSkipped);
   if (scannedAt === null) return `Scan to see its ranks in the ${TOP_COUNTRIES.length} biggest markets.`;
+  if (scans.length === 1 && checkedScans.length === 1 && !checkedScans[0]?.isExhaustive) {
+    return `Checked 1 country. Scan checks the ${TOP_COUNTRIES.length} biggest markets.`;
+  }
   const isExhaustive = checkedScans.length > 0 && checkedScans.every((scan) => scan.isExhaustive);
   return joinCaption(
     `Checked ${formatCountryCount(checkedScans.length)}`,
@@ -72,7 +76,7 @@ export const ScanOverview = ({ target, scans, summary }: ScanOverviewProps) => {
             requestsPerCountry={run.requestsPerCountry}
           />
         ) : (
-          <AppText variant="caption" color="secondaryText" style={{ textAlign: "center" }}>
+          <AppText variant="caption" color="secondaryText" style={styles.coverage}>
             {isOnline ? describeCoverage(scans, summary, now) : "Scanning needs a connection."}
           </AppText>
         )}
@@ -92,3 +96,7 @@ export const ScanOverview = ({ target, scans, summary }: ScanOverviewProps) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  coverage: { textAlign: "center" },
+});

@@ -99,9 +99,9 @@ export const SearchScreen = ({ navigation }: TabProps<"Search">) => {
               variant="caption"
               color="secondaryText"
               numberOfLines={1}
-              aria-label={`Searching ${countries.map(getCountryName).join(", ")}`}
+              aria-label={`Results from ${countries.map(getCountryName).join(", ")}`}
             >
-              Searching {countries.map(getCountryFlag).join(" ")}
+              Results from {countries.map(getCountryFlag).join(" ")}
             </AppText>
           ) : (
             <CountryChip country={country} pinnedCountries={settings.defaultCountries} onChange={setChosenCountry} />
