@@ -29,6 +29,8 @@ const sharedOptions = {
   ],
 };
 
+const RESET_TIMERS_FILE = "<rootDir>/test/support/resetFakeTimers.js";
+
 const fakeTimers = { enableGlobally: true, now: Date.parse("2027-01-10T12:00:00Z") };
 
 module.exports = {
@@ -39,6 +41,7 @@ module.exports = {
       displayName: "logic",
       testMatch: ["<rootDir>/{src,dev,test}/**/*.test.ts"],
       testPathIgnorePatterns: ["<rootDir>/test/samples/", "<rootDir>/test/native/"],
+      setupFilesAfterEnv: [RESET_TIMERS_FILE],
       fakeTimers,
     },
     {
@@ -48,7 +51,7 @@ module.exports = {
       testMatch: ["<rootDir>/{src,test}/**/*.test.tsx"],
       resolver: "react-native-worklets/jest/resolver",
       setupFiles: ["react-native-gesture-handler/jestSetup", "<rootDir>/test/support/mockNativeViews.js"],
-      setupFilesAfterEnv: ["<rootDir>/test/support/failOnConsoleOutput.js"],
+      setupFilesAfterEnv: [RESET_TIMERS_FILE, "<rootDir>/test/support/failOnConsoleOutput.js"],
       fakeTimers,
     },
     { ...sharedOptions, displayName: "samples", testMatch: ["<rootDir>/test/samples/*.test.ts"] },
