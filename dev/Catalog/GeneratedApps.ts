@@ -2,7 +2,7 @@ import range from "lodash/range";
 import uniq from "lodash/uniq";
 import { GAMES_CATEGORY_ID } from "../../src/Model/Category";
 import type { StorePlatform } from "../../src/Model/Platform";
-import type { IconDesign } from "./AppIcon";
+import { ICON_GRADIENTS } from "./AppIcon";
 import categoryTopics from "./categoryTopics.json";
 import type { DemoApp } from "./DemoApp";
 import { createSeed, getCyclicItem, sampleItem, sampleUniform } from "./Noise";
@@ -39,16 +39,6 @@ const PLATFORM_CYCLE: StorePlatform[][] = [
 /** Coprime with the length of `BRANDS`, so that a category uses every brand before it repeats one. */
 const BRAND_STRIDE = 37;
 
-/** The golden angle gives consecutive apps distant hues. */
-const HUE_STEP_DEGREES = 137.5;
-
-const createIconDesign = (glyph: string, hue: number, isDeep: boolean): IconDesign => ({
-  glyph,
-  colors: isDeep
-    ? [`hsl(${hue},55%,36%)`, `hsl(${hue + 25},65%,16%)`]
-    : [`hsl(${hue},78%,54%)`, `hsl(${hue + 20},75%,36%)`],
-});
-
 const createApp = ({ categoryId, localNames, topics }: Category, index: number, isPaid: boolean): DemoApp => {
   const seed = createSeed(`${categoryId}/${index}`);
   const sampleInteger = (sampleIndex: number, limit: number) => Math.floor(sampleUniform(seed, sampleIndex) * limit);
@@ -74,11 +64,7 @@ const createApp = ({ categoryId, localNames, topics }: Category, index: number, 
     subgenreIds: topic.subgenreId ? uniq([topic.subgenreId, sampleItem(SECONDARY_SUBGENRE_IDS, seed, 4)]) : [],
     price: isPaid ? sampleItem(PRICES, seed, 5) : 0,
     version: `${1 + sampleInteger(6, 8)}.${sampleInteger(7, 15)}.${sampleInteger(8, 4)}`,
-    icon: createIconDesign(
-      topic.glyph,
-      Math.round(index * HUE_STEP_DEGREES + categoryId * 47) % 360,
-      sampleInteger(9, 4) === 0,
-    ),
+    icon: { glyph: topic.glyph, colors: getCyclicItem(ICON_GRADIENTS, index + categoryId * 7) },
     localTexts:
       index % 3 === 0 && index < BRANDS.length ? { JP: createLocalText("JP"), CN: createLocalText("CN") } : {},
     releases: [],

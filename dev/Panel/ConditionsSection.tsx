@@ -1,3 +1,4 @@
+import { formatDuration } from "date-fns/formatDuration";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { Chip } from "../../src/Components/Chip";
@@ -22,8 +23,10 @@ const CLOCK_STEPS = [
   { label: "+7 d", durationMs: 7 * DAY_MS },
 ];
 
-const formatClockOffset = (offsetMs: number): string =>
-  offsetMs === 0 ? "Real time" : `+${Math.floor(offsetMs / DAY_MS)} d ${(offsetMs % DAY_MS) / HOUR_MS} h`;
+const formatClockOffset = (offsetMs: number): string => {
+  const duration = formatDuration({ days: Math.floor(offsetMs / DAY_MS), hours: (offsetMs % DAY_MS) / HOUR_MS });
+  return offsetMs === 0 ? "Real time" : `+${duration}`;
+};
 
 export const ConditionsSection = ({ controls }: { controls: PreviewControls }) => {
   const state = useStore(controls.store);
