@@ -1,22 +1,33 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View, type RefreshControlProps } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import { CONTENT_COLUMN, GAP, PAGE_MARGIN } from "../Theme/Layout";
 import { usePageBottomPadding } from "./usePageBottomPadding";
 
 /** Controls that stay in place above a screen's scrolling content. */
 export const PageControls = ({ children }: { children: ReactNode }) => <View style={styles.controls}>{children}</View>;
 
-type PageScrollViewProps = { refreshControl?: ReactElement<RefreshControlProps>; children: ReactNode };
+type PageScrollViewProps = {
+  refreshControl?: ReactElement<RefreshControlProps>;
+  /** For content directly under a coloured header. */
+  hasTopPadding?: boolean;
+  ref?: Ref<KeyboardAwareScrollViewRef>;
+  children: ReactNode;
+};
 
 /** A screen's scrolling column of cards. Keeps the focused field above the keyboard. */
-export const PageScrollView = ({ refreshControl, children }: PageScrollViewProps) => (
+export const PageScrollView = ({ refreshControl, hasTopPadding, ref, children }: PageScrollViewProps) => (
   <KeyboardAwareScrollView
+    ref={ref}
     bottomOffset={56}
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode="on-drag"
     refreshControl={refreshControl}
-    contentContainerStyle={[styles.content, { paddingBottom: usePageBottomPadding() }]}
+    contentContainerStyle={[
+      styles.content,
+      hasTopPadding && styles.topPadding,
+      { paddingBottom: usePageBottomPadding() },
+    ]}
   >
     {children}
   </KeyboardAwareScrollView>
@@ -25,4 +36,5 @@ export const PageScrollView = ({ refreshControl, children }: PageScrollViewProps
 const styles = StyleSheet.create({
   controls: { ...CONTENT_COLUMN, gap: 10, paddingHorizontal: PAGE_MARGIN, paddingBottom: GAP },
   content: { ...CONTENT_COLUMN, flexGrow: 1, gap: GAP, paddingHorizontal: PAGE_MARGIN },
+  topPadding: { paddingTop: GAP },
 });
