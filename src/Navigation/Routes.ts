@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigat
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ChartId, ChartList } from "../Model/Chart";
 import type { CountryCode } from "../Model/Country";
+import type { RangeDayCount } from "../Model/History/HistoryRange";
 import type { StorePlatform } from "../Model/Platform";
 import type { SharedRank } from "../Model/ShareCard";
 
@@ -18,8 +19,8 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AppDetail: { appId: string; country?: CountryCode; platform?: StorePlatform; list?: ChartList; startsScan?: boolean };
   TrackedDetail: { appId: string; chartId?: ChartId };
-  Compare: { appId: string; chartId: ChartId };
-  CompetitorPicker: { appId: string };
+  Compare: { appId: string; chartId: ChartId; dayCount: RangeDayCount };
+  CompetitorPicker: { appId: string; chartId?: ChartId };
   Alerts: undefined;
   Keywords: { appId: string; country?: CountryCode };
   ShareCard: SharedRank;

@@ -1,3 +1,7 @@
+import groupBy from "lodash/groupBy";
+import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
+import { getEffectiveRank } from "../Rank";
 import type { Snapshot } from "../Snapshot";
 import { DAY_MS } from "../Time";
 
@@ -14,4 +18,15 @@ export const splitAtGaps = (snapshots: readonly Snapshot[]): Snapshot[][] => {
     previousTakenAt = snapshot.takenAt;
   }
   return segments;
+};
+
+/**
+ * Keeps the ends of `segment`, and the best and the worst snapshot of every `bucketMs`. Buckets are aligned to the
+ * epoch, so a new snapshot does not change which older ones are kept.
+ */
+export const reduceSegment = (segment: readonly Snapshot[], bucketMs: number): Snapshot[] => {
+  const buckets = Object.values(groupBy(segment, ({ takenAt }) => Math.floor(takenAt / bucketMs)));
+  const extremes = buckets.flatMap((bucket) => [minBy(bucket, getEffectiveRank), maxBy(bucket, getEffectiveRank)]);
+  const retained = new Set([segment[0], ...extremes, segment.at(-1)]);
+  return segment.filter((snapshot) => retained.has(snapshot));
 };

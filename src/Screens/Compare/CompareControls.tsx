@@ -1,0 +1,48 @@
+import uniqBy from "lodash/uniqBy";
+import { OfflineBanner } from "../../Components/Banner";
+import { FeedPicker } from "../../Components/Chart/FeedPicker";
+import { ChipRow } from "../../Components/Chip";
+import { PageControls } from "../../Components/Page";
+import { PickerChip } from "../../Components/PickerChip";
+import { useCompetitors } from "../../Hooks/useCompetitors";
+import { useIsOnline } from "../../Hooks/useIsOnline";
+import { useNow } from "../../Hooks/useNow";
+import { getChartKey, type ChartId } from "../../Model/Chart";
+import { getCountryFlag, getShortCountryName } from "../../Model/Country";
+import { findSeries, listHistoryChartIds } from "../../Model/History/ChartChoice";
+import type { SeriesState } from "../../Model/Snapshot";
+import { listCompetitorChartIds, type TrackedApp } from "../../Model/TrackedApp";
+
+type CompareControlsProps = {
+  app: TrackedApp;
+  states: readonly SeriesState[];
+  chartId: ChartId;
+  onChange(chartId: ChartId): void;
+};
+
+/** Offers the app's charts and the own category of each competitor. */
+export const CompareControls = ({ app, states, chartId, onChange }: CompareControlsProps) => {
+  const competitorChartIds = useCompetitors(app.id).flatMap((competitor) => listCompetitorChartIds(app, competitor));
+  // `chartId` stays an option after the only competitor in its category is removed.
+  const chartIds = uniqBy([...listHistoryChartIds(app, states), ...competitorChartIds, chartId], getChartKey);
+  const countryOptions = app.countries.map((country) => ({
+    value: country,
+    label: `${getCountryFlag(country)} ${getShortCountryName(country)}`,
+  }));
+  const isOnline = useIsOnline();
+  const now = useNow();
+  return (
+    <PageControls>
+      {!isOnline && <OfflineBanner lastUpdatedAt={findSeries(states, chartId)?.refreshedAt ?? null} now={now} />}
+      <ChipRow>
+        <PickerChip
+          label="Country"
+          options={countryOptions}
+          value={chartId.country}
+          onChange={(country) => onChange({ ...chartId, country })}
+        />
+        <FeedPicker chartIds={chartIds} chartId={chartId} onChange={onChange} />
+      </ChipRow>
+    </PageControls>
+  );
+};

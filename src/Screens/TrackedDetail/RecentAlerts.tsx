@@ -1,0 +1,34 @@
+import { useEffect } from "react";
+import { AlertRow } from "../../Components/AlertRow";
+import { ListRow, ListSection } from "../../Components/List";
+import { useAlerts, useMarkAlertsRead } from "../../Hooks/useAlerts";
+import { useNow } from "../../Hooks/useNow";
+import type { ChartId } from "../../Model/Chart";
+import { formatAge } from "../../Model/Time";
+
+const RECENT_ALERT_COUNT = 5;
+
+type RecentAlertsProps = { appId: string; onShowChart(chartId: ChartId): void };
+
+export const RecentAlerts = ({ appId, onShowChart }: RecentAlertsProps) => {
+  const alerts = useAlerts({ appId, limit: RECENT_ALERT_COUNT });
+  const now = useNow();
+  const markAlertsRead = useMarkAlertsRead(appId);
+
+  // On closing and not on opening, so that the unread marks and the banner stay for the visit.
+  useEffect(() => () => markAlertsRead(), [markAlertsRead]);
+
+  return (
+    <ListSection title="Recent alerts">
+      {alerts.length === 0 && <ListRow icon="bell-sleep-outline" title="No alerts yet" />}
+      {alerts.map((alert) => (
+        <AlertRow
+          key={alert.id}
+          alert={alert}
+          timeLabel={formatAge(alert.firedAt, now)}
+          onPress={() => onShowChart(alert.chartId)}
+        />
+      ))}
+    </ListSection>
+  );
+};

@@ -1,0 +1,29 @@
+import { selectCompetitors } from "../../Database/CompetitorLinks";
+import { selectSnapshots } from "../../Database/Snapshots";
+import { selectTrackedApp } from "../../Database/TrackedApps";
+import { getCompetitorColorIndex, type RankLine } from "../../Model/History/RankLine";
+import type { SeriesId } from "../../Model/Snapshot";
+import type { AppContext } from "../AppContext";
+
+/**
+ * The history of a tracked app and then of its competitors in one chart, from `from` until now.
+ * Empty when the app is not tracked.
+ */
+export const listRankLines = (
+  { database, clock }: AppContext,
+  { appId, chartId }: SeriesId,
+  from: number,
+): RankLine[] => {
+  const owner = selectTrackedApp(database, appId);
+  if (!owner) return [];
+  const span = { from, to: clock.getNow() };
+  const createLine = ({ id, name, iconUrl }: RankLine["app"], colorIndex: number): RankLine => ({
+    app: { id, name, iconUrl },
+    colorIndex,
+    snapshots: selectSnapshots(database, { appId: id, chartId }, span),
+  });
+  const competitorLines = selectCompetitors(database, appId).map((competitor) =>
+    createLine(competitor, getCompetitorColorIndex(owner.colorIndex, competitor.position)),
+  );
+  return [createLine(owner, owner.colorIndex), ...competitorLines];
+};
