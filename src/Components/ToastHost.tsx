@@ -8,6 +8,9 @@ import { useTheme } from "../Theme/ThemeContext";
 import { AppText } from "./AppText";
 import { usePageBottomPadding } from "./usePageBottomPadding";
 
+/** The library always mounts a container for top toasts. It is empty here, but its safe area padding takes touches. */
+const OFFSCREEN_OFFSET = -1000;
+
 const Toast = ({ message }: { message: ReactNode }) => (
   <View style={[styles.toast, { backgroundColor: useTheme().text }]}>
     <AppText variant="label" weight="medium" color="background" role="alert">
@@ -28,7 +31,7 @@ const useToastOffset = (): number => {
 
 /** Each screen has its own host, because a native modal covers any view outside it. */
 export const ToastHost = ({ children }: { children: ReactNode }) => (
-  <ToastProvider duration={3500} offsetBottom={useToastOffset()} renderToast={renderToast}>
+  <ToastProvider duration={3500} offsetTop={OFFSCREEN_OFFSET} offsetBottom={useToastOffset()} renderToast={renderToast}>
     {children}
   </ToastProvider>
 );
