@@ -1,0 +1,53 @@
+import { createSnapshotStaging } from "../../Database/BulkSnapshots";
+import type { Database } from "../../Database/Database";
+import type { Backup } from "../../Model/Backup/BackupFormat";
+import { countSnapshots } from "../../Model/Backup/BackupSummary";
+import type { AppContext } from "../AppContext";
+import { mergeBackup, type MergeCounts } from "./mergeBackup";
+import { createProgressReporter, type ProgressListener } from "./ProgressReporter";
+
+type RestoreOptions = { restoresSettings: boolean; signal?: AbortSignal; onProgress?: ProgressListener };
+
+export type RestoreResult = MergeCounts & {
+  /** Settings are stored outside the database, so they can fail after the merge has committed. */
+  didSettingsFail: boolean;
+};
+
+const stageAndMerge = async (
+  database: Database,
+  backup: Backup,
+  { signal, onProgress }: RestoreOptions,
+): Promise<MergeCounts | null> => {
+  const reportProgress = createProgressReporter(countSnapshots(backup.apps), onProgress);
+  const staging = createSnapshotStaging(database);
+  try {
+    for (const app of backup.apps) {
+      for (const { chart, snapshots } of app.series) {
+        staging.stageSnapshots({ appId: app.id, chartId: chart }, snapshots);
+        await reportProgress(snapshots.takenAt.length);
+        if (signal?.aborted) return null;
+      }
+    }
+    return mergeBackup(database, backup, staging);
+  } finally {
+    staging.dropTable();
+  }
+};
+
+/** Adds `backup` to the stored data. Resolves to null when `signal` aborts it; that, or an error, changes nothing. */
+export const restoreBackup = async (
+  { database, settings, dataChanges }: AppContext,
+  backup: Backup,
+  options: RestoreOptions,
+): Promise<RestoreResult | null> => {
+  const counts = await stageAndMerge(database, backup, options);
+  if (!counts) return null;
+  dataChanges.notify("tracking");
+  dataChanges.notify("subtitles");
+
+  const didSettingsFail = await settings.update(options.restoresSettings ? backup.settings : {}).then(
+    () => false,
+    () => true,
+  );
+  return { ...counts, didSettingsFail };
+};
