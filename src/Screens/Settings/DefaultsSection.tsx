@@ -1,0 +1,45 @@
+import { useState } from "react";
+import { CountriesSheet } from "../../Components/CountriesSheet";
+import { ListRow, ListSection } from "../../Components/List";
+import { getPlatformOption } from "../../Components/Option";
+import { useSettings, useUpdateSettings } from "../../Hooks/useSettings";
+import { getCountryFlag, getShortCountryName, type CountryCode } from "../../Model/Country";
+import { PLATFORMS } from "../../Model/Platform";
+import { SegmentedRow } from "./SegmentedRow";
+
+/** No-break spaces keep each flag and name on one line. */
+const formatCountry = (country: CountryCode): string =>
+  `${getCountryFlag(country)} ${getShortCountryName(country)}`.replaceAll(" ", "\u00A0");
+
+export const DefaultsSection = () => {
+  const { defaultCountries, defaultPlatform } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  return (
+    <>
+      <ListSection title="Defaults" footer="For searches and the next apps you track.">
+        <ListRow
+          icon="earth"
+          title="Default countries"
+          description={defaultCountries.map(formatCountry).join("  ")}
+          hasChevron
+          onPress={() => setIsSheetVisible(true)}
+        />
+        <SegmentedRow
+          icon="devices"
+          title="Default platform"
+          options={PLATFORMS.map(getPlatformOption)}
+          value={defaultPlatform}
+          onChange={(platform) => updateSettings({ defaultPlatform: platform })}
+        />
+      </ListSection>
+      <CountriesSheet
+        title="Default countries"
+        isVisible={isSheetVisible}
+        countries={defaultCountries}
+        onSave={(countries) => updateSettings({ defaultCountries: countries })}
+        onClose={() => setIsSheetVisible(false)}
+      />
+    </>
+  );
+};
