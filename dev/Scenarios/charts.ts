@@ -31,6 +31,8 @@ export const CHARTS_SCENARIOS: Record<string, Scenario> = {
     seedTrackedApps({ context, catalog }, [{ appId: IDS.nimbus }], { dayCount: 0 }),
   "movers-partial": async (fakes, context) => {
     await seedWeatherChart(fakes, context);
-    seedTrackedApps({ context, catalog: fakes.catalog }, [{ appId: IDS.streakline }], { dayCount: 0 });
+    seedTrackedApps({ context, catalog: fakes.catalog }, [{ appId: IDS.streakline, countries: ["US"] }], {
+      dayCount: 0,
+    });
   },
 };

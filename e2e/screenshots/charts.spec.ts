@@ -32,7 +32,7 @@ test("charts, refused and then waiting", async ({ preview }) => {
   await preview.getByText("This chart didn't load.").waitFor();
   await preview.capture("charts-error");
   await preview.press("Retry");
-  await preview.getByText("Waiting to load").waitFor();
+  await preview.getByText("Continuing in").waitFor();
   await preview.capture("charts-throttled");
 });
 
@@ -53,8 +53,7 @@ test("charts, Mac paid after a category that Mac lacks", async ({ page, preview 
 const MOVER_STATES = [
   { name: "movers", scenario: "demo", text: "Rising", tag: "@main" },
   { name: "movers-offline", scenario: "charts-offline", text: "Rising" },
-  { name: "movers-failed", scenario: "charts-failed", text: "Rising" },
-  { name: "movers-partial", scenario: "movers-partial", text: "need a second list" },
+  { name: "movers-partial", scenario: "movers-partial", text: "Waiting for a change" },
   { name: "movers-waiting", scenario: "movers-waiting", text: "Nothing to compare yet." },
   { name: "movers-empty", scenario: "fresh", text: "to see Top Movers." },
 ];
@@ -68,3 +67,13 @@ for (const { name, scenario, text, tag } of MOVER_STATES) {
     await preview.capture(name);
   });
 }
+
+test("movers, expanded after a failed refresh", async ({ preview }) => {
+  await preview.open("charts-failed");
+  await preview.openTab("Tracking");
+  await preview.press("Top Movers", "radio");
+  await preview.press(/^Show top \d+ rising apps/);
+  await preview.press("Refresh ranks");
+  await preview.getByText("Skipped").waitFor();
+  await preview.capture("movers-failed");
+});

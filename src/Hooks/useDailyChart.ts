@@ -1,5 +1,4 @@
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
-import { useStore } from "zustand";
 import { getChartKey, isChartPublished, type ChartId } from "../Model/Chart";
 import { describeUpToDate } from "../Model/Refresh";
 import { isWithinAge } from "../Model/Time";
@@ -43,7 +42,6 @@ export const useDailyChart = (chartId: ChartId, isActive: boolean) => {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const showToast = useShowToast();
-  const isQueuePaused = useStore(context.requestQueue.statusStore, (status) => status.pausedUntil !== null);
 
   const chart = useStoredData(["charts", "tracking"], ["dailyChart", getChartKey(chartId)], () =>
     getDailyChart(context, chartId),
@@ -58,20 +56,18 @@ export const useDailyChart = (chartId: ChartId, isActive: boolean) => {
   const manualRefresh = useServiceMutation(async ({ clock }) => {
     const now = clock.getNow();
     if (!isOnline) return showToast("You're offline. This chart will refresh when you reconnect.");
-    if (storedAt !== null && isWithinAge(storedAt, now, MIN_REFRESH_INTERVAL_MS)) {
-      return showToast(describeUpToDate(storedAt + MIN_REFRESH_INTERVAL_MS, now));
+    // An empty first response can be a feed fault, so it can be retried at once.
+    const maxAgeMs = chart?.rows.length ? MIN_REFRESH_INTERVAL_MS : 0;
+    if (storedAt !== null && isWithinAge(storedAt, now, maxAgeMs)) {
+      return showToast(describeUpToDate(storedAt + maxAgeMs, now));
     }
     // A failure becomes the error of the query above, which has the same key.
-    await queryClient.prefetchQuery(
-      getRequestOptions(context, { chartId, storedAt, maxAgeMs: MIN_REFRESH_INTERVAL_MS }),
-    );
+    await queryClient.prefetchQuery(getRequestOptions(context, { chartId, storedAt, maxAgeMs }));
   });
 
   return {
     chart,
     isFetching,
-    /** True while the request waits for the end of a back-off pause. */
-    isThrottled: isOnline && isFetching && isQueuePaused,
     /** Null while offline, where the connection is the whole explanation. */
     error: isOnline && !isFetching ? error : null,
     startRefresh: () => manualRefresh.mutate(),

@@ -90,6 +90,17 @@ describe("a failed request", () => {
     expect(await findNimbusRow(3)).toBeVisible();
   });
 
+  test("that looked like an empty chart can be retried at once", async () => {
+    const { fakes, openCharts } = await createChartsScenario();
+    fakes.fakeAppStore.getFault = () => "emptyChart";
+    await openCharts();
+    fakes.fakeAppStore.getFault = () => null;
+
+    await press("Check again");
+
+    expect(await findNimbusRow(3)).toBeVisible();
+  });
+
   test("is no longer reported once another feature stores the chart", async () => {
     const { context, fakes, storeChart, openCharts } = await createChartsScenario();
     await storeChart(HOUR_MS);
@@ -111,7 +122,7 @@ describe("a failed request", () => {
 
     await press("Retry");
 
-    expect(screen.getByText("The App Store is limiting requests. Waiting to load.")).toBeVisible();
+    expect(screen.getByText("The App Store is limiting requests. Continuing in 30 s.")).toBeVisible();
   });
 });
 

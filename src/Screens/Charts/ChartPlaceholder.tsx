@@ -25,6 +25,7 @@ export const ChartPlaceholder = ({ isEmpty, error, onRetry }: ChartPlaceholderPr
         icon="podium"
         title="Apple lists no apps in this chart."
         message="This happens in smaller stores. Try another category or country."
+        action={{ label: "Check again", icon: "refresh", onPress: onRetry }}
       />
     );
   }

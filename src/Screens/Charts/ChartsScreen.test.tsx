@@ -39,6 +39,19 @@ describe("rows", () => {
     expect(screen.getByText("Tracking · Fieldnote Labs")).toBeVisible();
   });
 
+  test("open App Detail for the chart's country and platform", async () => {
+    const { context, catalog, openCharts } = await createChartsScenario();
+    const app = catalog.addApp({ name: "Tidewise", platforms: ["iphone", "ipad"] }, ["NZ"]);
+    catalog.setRank(app, 2, { platform: "ipad", country: "NZ" });
+    await context.deviceState.update({ lastBrowsedChartKey: "ipad|NZ|6001|free" });
+    await openCharts();
+
+    await press(/^Number 2, Tidewise/);
+    await advanceTime(1000);
+
+    expect(screen.getByRole("button", { name: "#2 in Weather, New Zealand" })).toBeVisible();
+  });
+
   test("are counted when the chart is short", async () => {
     const { openCharts } = await createChartsScenario();
 

@@ -10,13 +10,14 @@ import { useNow } from "../../Hooks/useNow";
 import { getChartKey, isChartPublished } from "../../Model/Chart";
 import { describeError } from "../../Model/Errors";
 import type { TabProps } from "../../Navigation/Routes";
+import { PauseBanner } from "../Search/PauseBanner";
 import { ChartPickers } from "./ChartPickers";
 import { ChartPlaceholder, UnpublishedChartNotice } from "./ChartPlaceholder";
 import { DailyList } from "./DailyList";
 
 export const ChartsScreen = ({ navigation }: TabProps<"Charts">) => {
   const { chartId, updateChartId } = useChartSelection();
-  const { chart, error, isFetching, isThrottled, isRefreshing, startRefresh } = useDailyChart(chartId, useIsFocused());
+  const { chart, error, isFetching, isRefreshing, startRefresh } = useDailyChart(chartId, useIsFocused());
   const isOnline = useIsOnline();
   const now = useNow();
 
@@ -30,7 +31,7 @@ export const ChartsScreen = ({ navigation }: TabProps<"Charts">) => {
       <PageControls>
         {!isOnline && <OfflineBanner lastUpdatedAt={chart?.fetchedAt ?? null} now={now} />}
         <ChartPickers chartId={chartId} onChange={updateChartId} />
-        {isThrottled && <Banner icon="timer-sand" message="The App Store is limiting requests. Waiting to load." />}
+        {isOnline && isFetching && <PauseBanner />}
         {chart && error && <Banner message={describeError(error)} action={{ label: "Retry", onPress: startRefresh }} />}
       </PageControls>
       {!isChartPublished(chartId) ? (

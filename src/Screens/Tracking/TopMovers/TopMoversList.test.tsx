@@ -34,6 +34,18 @@ test("an app that left the chart falls to 100+ and reads Out", async () => {
   expect(getSection("falling").getByText("Out")).toBeVisible();
 });
 
+test("a row opens App Detail in the country of its chart", async () => {
+  const { fakes, catalog, refreshAfter } = await createTrackingScenario(null, { countries: ["NZ"] });
+  catalog.setRank(catalog.addApp({ name: "Tidewise" }, ["NZ"]), 2, { country: "NZ" });
+  await refreshAfter();
+  await openTopMovers(fakes);
+
+  await press(/^Tidewise/);
+  await advanceTime(1000);
+
+  expect(screen.getByRole("button", { name: "#2 in Weather, New Zealand" })).toBeVisible();
+});
+
 test("a section expands to all of its movers", async () => {
   const { fakes, catalog, refreshAfter } = await createTrackingScenario(90);
   for (const rank of range(1, 7)) catalog.setRank(catalog.addApp({ name: `Entrant ${rank}` }), rank);
@@ -52,7 +64,7 @@ test("counts the charts that have no second list", async () => {
 
   await openTopMovers(fakes);
 
-  expect(screen.getByText("Comparing 1 of 2 charts. The rest need a second list.")).toBeVisible();
+  expect(screen.getByText("Waiting for a change in 1 of 2 charts.")).toBeVisible();
 });
 
 test("says when the first movers are expected", async () => {

@@ -16,7 +16,7 @@ import { MoverSection } from "./MoverSection";
 import { TopMoversPlaceholder } from "./TopMoversPlaceholder";
 
 const describeCoverage = ({ chartCount, comparedChartCount }: TopMovers): string =>
-  `Comparing ${formatNumber(comparedChartCount)} of ${formatCount(chartCount, "chart")}. The rest need a second list.`;
+  `Waiting for a change in ${formatNumber(chartCount - comparedChartCount)} of ${formatCount(chartCount, "chart")}.`;
 
 /** `platform` is the Tracking tab's filter; null is all platforms. */
 export const TopMoversList = ({ platform }: { platform: StorePlatform | null }) => {
