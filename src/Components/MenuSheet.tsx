@@ -1,7 +1,7 @@
-import { useRef } from "react";
-import { Platform, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { ListRow, ListSection, type ListRowProps } from "./List";
 import { Sheet } from "./Sheet";
+import { useActionAfterDismiss } from "./useActionAfterDismiss";
 
 export type MenuItem = Omit<ListRowProps, "onPress"> & { onPress(): void };
 
@@ -9,26 +9,13 @@ type MenuSheetProps = { title: string; items: MenuItem[]; isVisible: boolean; on
 
 /** A sheet of actions. It closes before the action runs, so the action can open a dialog or a screen. */
 export const MenuSheet = ({ title, items, isVisible, onClose }: MenuSheetProps) => {
-  const pendingItem = useRef<MenuItem | null>(null);
-
-  const runPendingItem = () => {
-    pendingItem.current?.onPress();
-    pendingItem.current = null;
-  };
-
-  const selectItem = (item: MenuItem) => {
-    pendingItem.current = item;
-    onClose();
-    // iOS refuses to present a view controller while another is being dismissed.
-    if (Platform.OS !== "ios") runPendingItem();
-  };
-
+  const { closeAndRun, handleDismiss } = useActionAfterDismiss(onClose);
   return (
-    <Sheet title={title} isVisible={isVisible} onClose={onClose} onDismiss={runPendingItem}>
+    <Sheet title={title} isVisible={isVisible} onClose={onClose} onDismiss={handleDismiss}>
       <ScrollView bounces={false}>
         <ListSection>
           {items.map((item) => (
-            <ListRow key={item.title} {...item} onPress={() => selectItem(item)} />
+            <ListRow key={item.title} {...item} onPress={() => closeAndRun(item.onPress)} />
           ))}
         </ListSection>
       </ScrollView>

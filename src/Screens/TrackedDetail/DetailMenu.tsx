@@ -40,11 +40,6 @@ export const DetailMenu = ({ app, chartId, navigation, onDelete }: DetailMenuPro
     },
   ];
 
-  const confirmDelete = () => {
-    setIsConfirmingDelete(false);
-    onDelete();
-  };
-
   return (
     <>
       <IconButton icon="dots-vertical" label="More actions" color="onHeader" onPress={() => setIsMenuOpen(true)} />
@@ -52,7 +47,7 @@ export const DetailMenu = ({ app, chartId, navigation, onDelete }: DetailMenuPro
       <UntrackDialog
         appName={app.name}
         isVisible={isConfirmingDelete}
-        onConfirm={confirmDelete}
+        onConfirm={onDelete}
         onClose={() => setIsConfirmingDelete(false)}
       />
     </>

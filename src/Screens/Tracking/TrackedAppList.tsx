@@ -79,10 +79,7 @@ export const TrackedAppList = ({ onOpenApp, ...props }: TrackedAppListProps) => 
           appName={deletion.app.name}
           isVisible={deletion.isConfirming}
           onClose={() => setDeletion({ ...deletion, isConfirming: false })}
-          onConfirm={() => {
-            setDeletion({ ...deletion, isConfirming: false });
-            untrackApp(deletion.app.id);
-          }}
+          onConfirm={() => untrackApp(deletion.app.id)}
         />
       )}
     </>
