@@ -113,7 +113,7 @@ export const FEATURED_APPS: DemoApp[] = [
     version: "1.4",
     releases: [
       { day: -47, version: "2.0" },
-      { day: -20, price: 4.99 },
+      { day: -17.5, price: 4.99 },
       { day: -9, price: 9.99 },
     ],
   }),

@@ -19,7 +19,10 @@ export const getScriptedRank = (appId: string, { platform, country, list }: Char
 
   const seed = createSeed(`${appId}/${platform}/${country}`);
   const trendScale = Object.keys(countryRanks)[0] === country ? 1 : 0.6 + 0.7 * sampleUniform(seed, -1);
-  const trendRank = Math.max(1, baseRank + trendScale * interpolateTrend(script.trend, day));
+  const offset = trendScale * interpolateTrend(script.trend, day);
+  // A rise that would pass #1 is compressed; clamping it would give a flat line.
+  const maxRise = -trendScale * Math.min(...script.trend.map(([, rankOffset]) => rankOffset));
+  const trendRank = baseRank + (offset < 0 ? offset * Math.min(1, (baseRank - 1) / (maxRise + 1)) : offset);
   // The noise fades out around day 0, so that the current and the previous rank are exactly the scripted ones.
   const noiseScale = clamp(Math.abs(day) - 0.125, 0, 1) * 0.5 * Math.sqrt(trendRank);
   const rank = trendRank + noiseScale * (sampleNoise(seed, day) + 0.3 * sampleNoise(seed + 1, day * 8));

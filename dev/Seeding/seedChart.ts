@@ -4,6 +4,7 @@ import { insertChartVersion } from "../../src/Database/ChartVersions";
 import { OVERALL_CATEGORY_ID } from "../../src/Model/Category";
 import type { ChartEntry, ChartId } from "../../src/Model/Chart";
 import { DAY_MS } from "../../src/Model/Time";
+import type { CatalogApp } from "../../test/fakes/StoreCatalog";
 import { listRefreshTimes, type HistorySpan } from "./RefreshTimes";
 import type { SeedContext } from "./SeedContext";
 
@@ -20,6 +21,9 @@ const listVersionTimes = (now: number, chartId: ChartId, span: HistorySpan): num
   });
 };
 
+const createEntries = (apps: CatalogApp[]): ChartEntry[] =>
+  apps.map(({ id, name, seller, iconUrl }, index) => ({ rank: index + 1, appId: id, name, seller, iconUrl }));
+
 /** Stores `chartId` as of the last refresh, with its versions over `span`. */
 export const seedChart = (
   { context: { database, clock }, catalog }: SeedContext,
@@ -31,20 +35,13 @@ export const seedChart = (
     takenAt,
     apps: catalog.getChartAt(chartId, takenAt),
   }));
-  const [previousEntries, entries] = [versions.at(-2), versions.at(-1)].map((version): ChartEntry[] | undefined =>
-    version?.apps.map(({ id, name, seller, iconUrl }, index) => ({
-      rank: index + 1,
-      appId: id,
-      name,
-      seller,
-      iconUrl,
-    })),
-  );
+  const entries = createEntries(versions.at(-1)?.apps ?? []);
+  const previousEntries = createEntries(versions.at(-2)?.apps ?? []);
   const fetchedAt = Math.max(...versions.map(({ takenAt }) => takenAt));
   upsertChart(database, {
     id: chartId,
-    entries: entries ?? [],
-    departedEntries: differenceBy(previousEntries, entries ?? [], "appId"),
+    entries,
+    departedEntries: differenceBy(previousEntries, entries, "appId"),
     fetchedAt,
     changedAt: fetchedAt,
     keepsVersions: true,
