@@ -2,7 +2,7 @@ import type { CountryCode } from "../../src/Model/Country";
 import type { CatalogApp } from "../../test/fakes/StoreCatalog";
 import type { IconDesign } from "./AppIcon";
 
-export type LocalText = Pick<CatalogApp, "name" | "description">;
+type LocalText = Pick<CatalogApp, "name" | "description">;
 
 /** The values that a listing has from `day` on. Day 0 is the creation of the catalogue, and the past is negative. */
 export type Release = { day: number } & Partial<Pick<CatalogApp, "version" | "price">>;
