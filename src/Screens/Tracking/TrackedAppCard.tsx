@@ -18,6 +18,8 @@ const RANK_LINE_HEIGHT = 36;
 const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot[]; now: number }) => {
   const theme = useTheme();
   const change = getSeriesChange(series);
+  // A bare 0 beside the rank would read as one of its digits.
+  const isUnchanged = change?.kind === "moved" && change.delta === 0;
   const hasTrend = trend.length > 1 && trend.some(({ rank }) => rank !== null);
   return (
     <View style={styles.rankLine}>
@@ -25,7 +27,7 @@ const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot
         <AppText variant="largeNumber" color={series.latest.rank === null ? "secondaryText" : "primary"} isTabular>
           {formatPosition(series.latest)}
         </AppText>
-        {change && <RankChangeLabel change={change} />}
+        {change && !isUnchanged && <RankChangeLabel change={change} />}
       </View>
       <AppText variant="caption" color="secondaryText" style={styles.age}>
         {formatAge(series.refreshedAt, now)}

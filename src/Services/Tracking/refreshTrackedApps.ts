@@ -122,10 +122,10 @@ export const refreshTrackedApps = (
 /** Runs an automatic refresh when a chart is due, and otherwise only posts pending alerts. Can be called at any rate. */
 export const refreshIfDue = async (context: AppContext): Promise<void> => {
   const { refreshStore, clock } = context;
-  const { activeRun, lastAttempt } = refreshStore.getState();
+  const { activeRun, lastAttempt, loadingAppIds } = refreshStore.getState();
   // Without this delay, a chart that keeps failing would be requested on every call.
   const isRetryDelayed = lastAttempt && isWithinAge(lastAttempt.endedAt, clock.getNow(), MIN_REFRESH_INTERVAL_MS);
-  if (activeRun || isRetryDelayed) return;
+  if (activeRun || loadingAppIds.length > 0 || isRetryDelayed) return;
   if (planRefresh(context, getMaxAgeMs(context, "automatic")).dueTargets.length > 0) {
     await refreshTrackedApps(context, { trigger: "automatic" });
   } else {
