@@ -30,8 +30,8 @@ test("tracking, five-minute limit", async ({ preview }) => {
   await preview.open();
   await preview.openTab("Tracking");
   await preview.press("Refresh ranks");
-  await preview.getByText("Stop").waitFor();
-  await preview.getByText("Stop").waitFor({ state: "hidden" });
+  await preview.getByText(/^Refreshing/).waitFor();
+  await preview.getByText(/^Refreshing/).waitFor({ state: "hidden" });
   await preview.press("Refresh ranks");
   await preview.capture("tracking-up-to-date");
 });

@@ -1,6 +1,6 @@
 import upperFirst from "lodash/upperFirst";
 import { StyleSheet, View } from "react-native";
-import { describeAlert, getAlertDelta, type StoredAlert } from "../Model/Alert";
+import { describeAlert, formatAlertRanks, getAlertDelta, type StoredAlert } from "../Model/Alert";
 import { describeChart, formatChartLabel } from "../Model/ChartLabel";
 import { joinCaption } from "../Model/Format";
 import { formatPosition } from "../Model/Rank";
@@ -31,6 +31,7 @@ export const AlertRow = ({ alert, timeLabel, showsApp = false, onPress }: AlertR
     getAlertDelta(alert) > 0 ? (["arrow-up", "rising"] as const) : (["arrow-down", "falling"] as const);
   const fromLabel = formatPosition({ rank: alert.fromRank, depth });
   const toLabel = formatPosition({ rank: alert.toRank, depth });
+  const eventLabel = upperFirst(describeAlert(alert));
   const summary = `${appName} ${describeAlert(alert)}, from ${fromLabel} to ${toLabel}`;
 
   return (
@@ -49,29 +50,34 @@ export const AlertRow = ({ alert, timeLabel, showsApp = false, onPress }: AlertR
         )}
         {!isRead && <View style={[styles.unreadDot, { backgroundColor: theme.primary, borderColor: theme.surface }]} />}
       </View>
-      <View style={styles.text}>
-        {showsApp && (
-          <AppText variant="title" numberOfLines={1}>
-            {appName}
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <AppText variant={showsApp ? "title" : "label"} numberOfLines={showsApp ? 1 : undefined} style={styles.fill}>
+            {showsApp ? appName : eventLabel}
           </AppText>
-        )}
-        <View style={styles.eventLine}>
-          {showsApp && <Icon name={arrow} size={14} color={color} />}
-          <AppText variant="label" color={showsApp ? color : "text"} style={styles.text}>
-            {upperFirst(describeAlert(alert))}
+          <AppText variant={showsApp ? "title" : "label"} weight="bold" isTabular>
+            {showsApp ? toLabel : formatAlertRanks(alert)}
           </AppText>
         </View>
-        <AppText variant="caption" color="secondaryText">
-          {joinCaption(formatChartLabel(chartId), timeLabel)}
-        </AppText>
-      </View>
-      <View style={styles.ranks}>
-        <AppText variant={showsApp ? "heading" : "title"} weight="bold" isTabular>
-          {toLabel}
-        </AppText>
-        <AppText variant="caption" color="secondaryText" isTabular>
-          was {fromLabel}
-        </AppText>
+        {showsApp && (
+          <View style={styles.line}>
+            <Icon name={arrow} size={14} color={color} />
+            <AppText variant="caption" weight="semibold" color={color} style={styles.fill}>
+              {eventLabel}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              was {fromLabel}
+            </AppText>
+          </View>
+        )}
+        <View style={styles.line}>
+          <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.fill}>
+            {formatChartLabel(chartId)}
+          </AppText>
+          <AppText variant="caption" color="secondaryText">
+            {timeLabel}
+          </AppText>
+        </View>
       </View>
     </Touchable>
   );
@@ -89,7 +95,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: PILL_RADIUS,
   },
-  text: { flex: 1 },
-  eventLine: { flexDirection: "row", alignItems: "center", gap: 2 },
-  ranks: { alignItems: "flex-end" },
+  fill: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: 3, paddingVertical: 1 },
 });

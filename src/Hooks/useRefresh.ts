@@ -29,10 +29,10 @@ export const useStopRefresh = () => {
 export const useRefreshProgress = (): RefreshProgress | null =>
   useStore(useAppContext().refreshStore, (state) => state.progress);
 
-/** A sentence about what the last refresh failed to do, or null when it was complete. */
+/** A sentence about what the last refresh failed to do, or null when it was complete or another has started. */
 export const useRefreshProblem = (): string | null =>
-  useStore(useAppContext().refreshStore, ({ lastAttempt }) => {
-    if (lastAttempt === null) return null;
+  useStore(useAppContext().refreshStore, ({ lastAttempt, progress }) => {
+    if (lastAttempt === null || progress !== null) return null;
     return lastAttempt.result ? describeSkippedCharts(lastAttempt.result) : describeError(lastAttempt.error);
   });
 

@@ -18,7 +18,7 @@ test("lists each move under its day, newest first", async () => {
   await openAlerts(fakes);
 
   expect(screen.getByTestId("alert-list")).toHaveTextContent(
-    /Today.*Fell 32 places.*#40was #8Yesterday.*Entered the Top 10.*13:00#8was #14/,
+    /Today.*#40.*Fell 32 placeswas #8.*Yesterday.*#8.*Entered the Top 10was #14.*13:00/,
   );
 });
 

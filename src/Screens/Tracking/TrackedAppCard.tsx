@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import clamp from "lodash/clamp";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppIcon } from "../../Components/AppIcon";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
@@ -12,11 +13,18 @@ import { getSummaryCaption, type TrackingSummary } from "../../Model/TrackingSum
 import { GAP } from "../../Theme/Layout";
 import { useTheme } from "../../Theme/ThemeContext";
 
-const SPARKLINE_WIDTH = 100;
 const RANK_LINE_HEIGHT = 36;
+/** The margins, the rank, its change and the refresh time, at the default text size. */
+const RESERVED_WIDTH = 285;
+
+const useSparklineWidth = (): number => {
+  const { width, fontScale } = useWindowDimensions();
+  return clamp(width - RESERVED_WIDTH * fontScale, 48, 220);
+};
 
 const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot[]; now: number }) => {
   const theme = useTheme();
+  const sparklineWidth = useSparklineWidth();
   const change = getSeriesChange(series);
   // A bare 0 beside the rank would read as one of its digits.
   const isUnchanged = change?.kind === "moved" && change.delta === 0;
@@ -33,7 +41,7 @@ const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot
         {formatAge(series.refreshedAt, now)}
       </AppText>
       {hasTrend && (
-        <Sparkline snapshots={trend} color={theme.primary} width={SPARKLINE_WIDTH} height={RANK_LINE_HEIGHT} />
+        <Sparkline snapshots={trend} color={theme.primary} width={sparklineWidth} height={RANK_LINE_HEIGHT} />
       )}
     </View>
   );
@@ -42,7 +50,7 @@ const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot
 const LoadingLine = () => (
   <View style={[styles.rankLine, styles.loadingLine]}>
     <Skeleton width={72} height={26} radius={8} />
-    <Skeleton width={SPARKLINE_WIDTH} height={14} />
+    <Skeleton width={useSparklineWidth()} height={14} />
   </View>
 );
 
