@@ -4,11 +4,12 @@ import { mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import vm from "node:vm";
+// Before the host, whose imports run the mock factories.
+import { appGroup, mockExpoFileSystem, mockExpoWidgets } from "../fakes/FakeExpoWidgets";
 import { createWidgetHost } from "../../src/Widgets/ExpoWidgetHost.ios";
-import { appGroup } from "../fakes/FakeExpoWidgets";
 
-jest.mock("expo-widgets", () => jest.requireActual("../fakes/FakeExpoWidgets"));
-jest.mock("expo-file-system", () => jest.requireActual("../fakes/FakeExpoWidgets"));
+jest.mock("expo-widgets", () => mockExpoWidgets);
+jest.mock("expo-file-system", () => mockExpoFileSystem);
 // Babel turns each layout into a string, so the app never calls these imports. The runtime has the real ones.
 jest.mock("@expo/ui/swift-ui", () => ({}));
 jest.mock("@expo/ui/swift-ui/modifiers", () => ({}));

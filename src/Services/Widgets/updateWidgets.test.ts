@@ -1,5 +1,6 @@
 import { createTrackingScenario, trackCatalogApp } from "../../../test/support/TrackingScenario";
-import { runUntilSettled } from "../../../test/support/TestContext";
+import { restoreText, VERSION_1_TEXT } from "../../../test/support/BackupScenario";
+import { createTestContext, runUntilSettled } from "../../../test/support/TestContext";
 import { updateTrackedApp } from "../Tracking/TrackedApps";
 import { startWidgetSync } from "./updateWidgets";
 import { setWidgetSlot } from "./WidgetSlots";
@@ -95,4 +96,13 @@ test("says that Apple publishes no chart for a paid Mac app", async () => {
   await setWidgetSlot(context, { slotIndex: 1, appId: app.id });
 
   expect(await getRow(1)).toMatchObject({ rankText: "—", caption: "No chart published" });
+});
+
+test("a restore puts the backup's slots in the widgets", async () => {
+  const { context, fakes } = await createTestContext();
+  stopSync = startWidgetSync(context);
+
+  await restoreText(context, VERSION_1_TEXT);
+
+  expect(fakes.widgetHost.snapshot.apps.rows[0]).toMatchObject({ title: "こつこつ家計簿", rankText: "#8" });
 });

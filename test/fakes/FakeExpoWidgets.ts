@@ -1,20 +1,21 @@
-// Stands in for the native side of expo-widgets and expo-file-system, so that the real iOS widget host runs in Jest.
-
 /** What the app group holds: each widget's layout source and props, and the file URIs of the icons. */
-const appGroup = { widgets: new Map(), fileUris: new Set(), download: async () => {} };
+export const appGroup = {
+  widgets: new Map<string, { layout: string; props: object }>(),
+  fileUris: new Set<string>(),
+  /** Settles when the download of `_url` does. Replace it to delay or fail downloads. */
+  download: async (_url: string): Promise<void> => {},
+};
 
-const widgetsDirectory = "file:///group/ExpoWidgets/";
-
-const assertPropertyList = (value, path) => {
+const assertPropertyList = (value: unknown, path: string): void => {
   if (value === null || value === undefined) throw new Error(`UserDefaults cannot store ${value} at ${path}`);
   if (typeof value !== "object") return;
   Object.entries(value).forEach(([key, child]) => assertPropertyList(child, `${path}.${key}`));
 };
 
-const createWidget = (name, layout) => {
+const createWidget = (name: string, layout: string) => {
   appGroup.widgets.set(name, { layout, props: {} });
   return {
-    updateSnapshot: (props) => {
+    updateSnapshot: (props: object) => {
       assertPropertyList(props, name);
       appGroup.widgets.set(name, { layout, props });
     },
@@ -22,12 +23,16 @@ const createWidget = (name, layout) => {
 };
 
 class File {
-  constructor(directoryUri, name) {
-    this.name = name;
+  readonly uri: string;
+
+  constructor(
+    directoryUri: string,
+    readonly name: string,
+  ) {
     this.uri = directoryUri + name;
   }
 
-  static async downloadFileAsync(url, file) {
+  static async downloadFileAsync(url: string, file: File) {
     await appGroup.download(url);
     appGroup.fileUris.add(file.uri);
   }
@@ -42,13 +47,13 @@ class File {
 }
 
 class Directory {
-  constructor(uri) {
-    this.uri = uri;
-  }
+  constructor(readonly uri: string) {}
 
   list() {
     return [...appGroup.fileUris].map((fileUri) => new File(this.uri, fileUri.slice(this.uri.length)));
   }
 }
 
-module.exports = { appGroup, createWidget, widgetsDirectory, File, Directory };
+/** Stand-ins for the two native modules that the iOS widget host calls. */
+export const mockExpoWidgets = { createWidget, widgetsDirectory: "file:///group/ExpoWidgets/" };
+export const mockExpoFileSystem = { File, Directory };
