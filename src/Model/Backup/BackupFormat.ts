@@ -17,15 +17,16 @@ export const BACKUP_VERSION = 1;
 /** A restore holds the whole text and its parsed form in memory. */
 export const MAX_BACKUP_BYTE_COUNT = 100_000_000;
 
+/** The year of the first App Store chart. An earlier time is in seconds, and would be pruned as expired. */
+const MIN_SNAPSHOT_TIMESTAMP = Date.UTC(2008, 0, 1);
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 const isIntegerBetween = (value: unknown, min: number, max: number): boolean =>
   typeof value === "number" && Number.isInteger(value) && value >= min && value <= max;
 
-const isTimestamp = (value: unknown): boolean => isIntegerBetween(value, 0, MAX_TIMESTAMP);
 const isRank = (value: unknown): boolean => isIntegerBetween(value, 1, MAX_CHART_DEPTH);
 
-const timestampSchema = z.custom<number>(isTimestamp);
+const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 const rankSchema = z.custom<number>(isRank);
 
 /** `z.array` allocates for each element and copies the array, which is too slow for millions of values. */
@@ -35,7 +36,7 @@ const createColumnSchema = <Value>(isValid: (value: unknown) => boolean) =>
 /** Three parallel arrays take a fraction of the memory of one object per snapshot. */
 const snapshotColumnsSchema = z
   .object({
-    takenAt: createColumnSchema<number>(isTimestamp),
+    takenAt: createColumnSchema<number>((time) => isIntegerBetween(time, MIN_SNAPSHOT_TIMESTAMP, MAX_TIMESTAMP)),
     rank: createColumnSchema<number | null>((rank) => rank === null || isRank(rank)),
     depth: createColumnSchema<number>(isRank),
   })

@@ -43,6 +43,7 @@ test.each([
   ["apps[0].series[0].chart", "mac|JP|6015|paid", "apps[0].series[0].chart"],
   ["apps[0].series[0].snapshots.rank[1]", 0, "apps[0].series[0].snapshots.rank"],
   ["apps[0].series[0].snapshots.takenAt[1]", 1e20, "apps[0].series[0].snapshots.takenAt"],
+  ["apps[0].series[0].snapshots.takenAt[1]", 1799323200, "apps[0].series[0].snapshots.takenAt"],
   ["apps[0].series[0].snapshots.depth", [100], "apps[0].series[0].snapshots"],
   ["apps[0].series[0].alerts[0].delivery", "pending", "apps[0].series[0].alerts[0].delivery"],
   ["apps[0].tracking.countries", [], "apps[0].tracking.countries"],

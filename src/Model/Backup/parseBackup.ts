@@ -16,7 +16,9 @@ export const parseBackup = (text: string): Backup => {
 
   const json = attempt((): unknown => JSON.parse(jsonText));
   if (json instanceof Error && jsonText.includes(`"${BACKUP_FORMAT}"`)) {
-    throw new UserError("This backup is cut off or incomplete. Copy the file to this phone again.");
+    throw new UserError(
+      "This backup is cut off, or an edit broke its JSON. Copy the original file to this phone again.",
+    );
   }
 
   const header = headerSchema.safeParse(json);

@@ -3,15 +3,12 @@ import { AppRow } from "../../Components/AppRow";
 import { Icon } from "../../Components/Icon";
 import { ListSection } from "../../Components/List";
 import { useHistoryCsvExport } from "../../Hooks/useHistoryCsvExport";
-import { useTrackedApps } from "../../Hooks/useTrackedApps";
+import type { TrackedApp } from "../../Model/TrackedApp";
 import { useTheme } from "../../Theme/ThemeContext";
 
-export const CsvExportSection = () => {
+export const CsvExportSection = ({ trackedApps }: { trackedApps: TrackedApp[] }) => {
   const theme = useTheme();
-  const trackedApps = useTrackedApps();
   const { mutate: exportCsv, isPending, variables: exportedAppId } = useHistoryCsvExport();
-  if (trackedApps.length === 0) return null;
-
   return (
     <ListSection title="Export history as CSV" footer="For Numbers, Excel or Google Sheets. A CSV can't be restored.">
       {trackedApps.map((app) => (

@@ -13,7 +13,7 @@ export const SaveBackupCard = () => {
   const hasTrackedApps = summary.trackedAppCount > 0;
   return (
     <Card title="On this phone">
-      <DataSummaryView summary={summary} />
+      {hasTrackedApps && <DataSummaryView summary={summary} />}
       <AppText color="secondaryText">
         {hasTrackedApps
           ? "Apple keeps no rank history, so this is the only copy. A backup is one file with all of it and your settings, but never your sales key."

@@ -3,13 +3,12 @@ import { CountriesSheet } from "../../Components/CountriesSheet";
 import { ListRow, ListSection } from "../../Components/List";
 import { getPlatformOption } from "../../Components/Option";
 import { useSettings, useUpdateSettings } from "../../Hooks/useSettings";
-import { getCountryFlag, getShortCountryName, type CountryCode } from "../../Model/Country";
+import { getCountryFlag, type CountryCode } from "../../Model/Country";
 import { PLATFORMS } from "../../Model/Platform";
 import { SegmentedRow } from "./SegmentedRow";
 
-/** No-break spaces keep each flag and name on one line. */
-const formatCountry = (country: CountryCode): string =>
-  `${getCountryFlag(country)} ${getShortCountryName(country)}`.replaceAll(" ", "\u00A0");
+/** A no-break space keeps the flag and the code on one line. */
+const formatCountry = (country: CountryCode): string => `${getCountryFlag(country)}\u00A0${country}`;
 
 export const DefaultsSection = () => {
   const { defaultCountries, defaultPlatform } = useSettings();
