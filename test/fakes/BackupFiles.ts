@@ -69,6 +69,19 @@ export const createBackupText = (apps: AppJson[], overrides: Partial<BackupJson>
     ...overrides,
   } satisfies BackupJson);
 
+/** A backup of app 1 with `competitorIds` at positions from 1, each with one snapshot. */
+export const createCompetitorsBackupText = (competitorIds: string[]): string =>
+  createBackupText([
+    createAppJson("1", {
+      tracking: createTrackingJson({
+        competitors: competitorIds.map((appId, index) => ({ appId, position: index + 1 })),
+      }),
+    }),
+    ...competitorIds.map((appId) =>
+      createAppJson(appId, { tracking: null, series: [createSeriesJson([5], Date.now())] }),
+    ),
+  ]);
+
 /** Tracked apps with 25,000 snapshots each: 10 countries and 2,500 refreshes that end at `endAt`. */
 export const createLargeBackupText = (appCount: number, endAt: number): string => {
   const countries = TOP_COUNTRIES.slice(0, MAX_TRACKED_COUNTRIES);

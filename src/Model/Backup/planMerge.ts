@@ -7,7 +7,7 @@ import { MAX_COMPETITORS, type Competitor, type TrackedApp } from "../TrackedApp
 import type { Backup, BackupApp, BackupTracking } from "./BackupFormat";
 
 /** A tracked app on this device. */
-export type LocalTracking = { app: TrackedApp; competitors: Competitor[] };
+type LocalTracking = { app: TrackedApp; competitors: Competitor[] };
 
 type CompetitorLink = BackupTracking["competitors"][number];
 

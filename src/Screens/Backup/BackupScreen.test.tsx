@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import {
   createAppJson,
   createBackupText,
+  createCompetitorsBackupText,
   createLargeBackupText,
   createSeriesJson,
   createTrackingJson,
@@ -79,6 +80,15 @@ test("a restored app appears in Tracking", async () => {
   expect(screen.getByRole("button", { name: /こつこつ家計簿.*8/ })).toBeOnTheScreen();
 });
 
+test("a restore rewrites the widgets", async () => {
+  const { fakes, chooseFile } = await openBackup();
+  await chooseFile(VERSION_1_TEXT);
+
+  await press("Restore");
+
+  expect(JSON.stringify(fakes.widgetHost.snapshot)).toContain("こつこつ家計簿");
+});
+
 test("a restore on a new phone offers to allow notifications", async () => {
   const { fakes, chooseFile } = await openBackup();
   await chooseFile(VERSION_1_TEXT);
@@ -108,6 +118,14 @@ test("names the countries that pass the limit before the restore", async () => {
   await chooseFile(createText(["US", "SE"]));
 
   expect(screen.getByText(/^Nimbus can track 10 countries. The history for Sweden is restored/)).toBeOnTheScreen();
+});
+
+test("names the competitors that pass the limit before the restore", async () => {
+  const { chooseFile } = await openBackup(createCompetitorsBackupText(["2", "3", "4", "5"]));
+
+  await chooseFile(createCompetitorsBackupText(["6"]));
+
+  expect(screen.getByText(/^App 1 can have 4 competitors, so App 6 will be left out/)).toBeOnTheScreen();
 });
 
 test("says when a file holds history past the retention limit", async () => {

@@ -1,6 +1,7 @@
 import {
   createAppJson,
   createBackupText,
+  createCompetitorsBackupText,
   createLargeBackupText,
   createSeriesJson,
   createTrackingJson,
@@ -22,17 +23,6 @@ import { deliverPendingAlerts } from "../Tracking/Alerts";
 import { untrackApp } from "../Tracking/TrackedApps";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
-
-/** A backup of app 1 with `competitorIds` at positions from 1, each with one snapshot. */
-const createCompetitorsText = (competitorIds: string[]) =>
-  createBackupText([
-    createAppJson("1", {
-      tracking: createTrackingJson({
-        competitors: competitorIds.map((appId, index) => ({ appId, position: index + 1 })),
-      }),
-    }),
-    ...competitorIds.map((appId) => createAppJson(appId, { tracking: null, series: [createSeriesJson([5], NOW)] })),
-  ]);
 
 test("a version 1 file restores all of its data", async () => {
   const { context } = await createTestContext();
@@ -109,9 +99,9 @@ describe("merging into existing data", () => {
 
   test("keeps the local competitors and stops at 4", async () => {
     const { context } = await createTestContext();
-    await restoreText(context, createCompetitorsText(["2", "3", "4"]));
+    await restoreText(context, createCompetitorsBackupText(["2", "3", "4"]));
 
-    const result = await restoreText(context, createCompetitorsText(["5", "3", "6"]));
+    const result = await restoreText(context, createCompetitorsBackupText(["5", "3", "6"]));
 
     expect(selectCompetitors(context.database, "1").map(({ id }) => id)).toEqual(["2", "3", "4", "5"]);
     expect(result?.addedSnapshotCount).toBe(1);
