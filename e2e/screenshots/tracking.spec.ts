@@ -33,6 +33,7 @@ test("tracking, five-minute limit", async ({ preview }) => {
   await preview.getByText(/^Refreshing/).waitFor();
   await preview.getByText(/^Refreshing/).waitFor({ state: "hidden" });
   await preview.press("Refresh ranks");
+  await preview.getByText("Up to date.").waitFor();
   await preview.capture("tracking-up-to-date");
 });
 
