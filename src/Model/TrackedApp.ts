@@ -11,7 +11,7 @@ import { getAppCategoryIds, getPriceLists, type StoreApp } from "./StoreApp";
 
 export const MAX_COMPETITORS = 4;
 export const TRACKED_COLOR_COUNT = 4;
-export const MAX_JUMP_THRESHOLD = 200;
+const MAX_JUMP_THRESHOLD = 200;
 
 const JUMP_THRESHOLD_MESSAGE = `Enter a whole number from 1 to ${MAX_JUMP_THRESHOLD}.`;
 

@@ -36,8 +36,6 @@ export const countTrackingRows = ({ database }: AppContext): number =>
 
 /** Nimbus Weather, tracked at `rank` in the US iPhone free Weather chart. */
 export const createTrackingScenario = async (rank: number | null, request: Partial<TrackRequest> = {}) => {
-  // Fake time carries over between the tests of a file, and snapshot rules depend on the calendar day.
-  jest.setSystemTime(Date.parse("2027-01-10T12:00:00Z"));
   const { context, fakes, catalog } = await createTestContext();
   const app = catalog.addApp({ name: "Nimbus Weather" });
   catalog.setRank(app, rank);

@@ -20,7 +20,7 @@ const CHART_CONCURRENCY = 5;
  * "manual" and "background" fetch every chart older than five minutes, since the user or the system chose the time.
  * "automatic" fetches the charts older than the refresh interval in the settings.
  */
-export type RefreshTrigger = "manual" | "background" | "automatic";
+type RefreshTrigger = "manual" | "background" | "automatic";
 
 const getMaxAgeMs = ({ settings }: AppContext, trigger: RefreshTrigger): number =>
   trigger === "automatic" ? settings.getState().refreshHours * HOUR_MS : MIN_REFRESH_INTERVAL_MS;
