@@ -13,7 +13,7 @@ export const findWidgetSeries = (database: Database, app: TrackedApp, countries:
   findBestSeries(pickSeries(selectSeriesStates(database, app.id), listTrackedChartIds({ ...app, countries })));
 
 /** `appId` is null to empty the slot. Without `country`, the slot gets the one where the app ranks best. */
-export type SlotChoice = { slotIndex: number; appId: string | null; country?: CountryCode };
+type SlotChoice = { slotIndex: number; appId: string | null; country?: CountryCode };
 
 export const setWidgetSlot = (context: AppContext, { slotIndex, appId, country }: SlotChoice): Promise<void> => {
   const widgetSlots: Settings["widgetSlots"] = [...context.settings.getState().widgetSlots];
