@@ -24,7 +24,7 @@ const VIEW_OPTIONS: Option<boolean>[] = [
 ];
 
 const KIND_OPTIONS: Option<KeywordKind | "all">[] = [
-  { value: "all", label: "Words and phrases" },
+  { value: "all", label: "All keywords" },
   { value: "word", label: "Words only" },
   { value: "phrase", label: "Phrases only" },
 ];

@@ -65,7 +65,7 @@ const NoKeywords = ({ filter: { source, kind } }: { filter: KeywordFilter }) => 
   <EmptyState
     icon="text-search"
     title={`No ${kind ?? "keyword"}s in the ${source ?? "listing"}`}
-    message={source === "subtitle" ? "Paste or type the subtitle above to count its words." : undefined}
+    message={source === "subtitle" ? "Add the subtitle above to count its words." : undefined}
   />
 );
 

@@ -28,7 +28,7 @@ export const KeywordsScreen = ({ navigation, route }: ModalProps<"Keywords">) =>
       <CountryChip
         isCompact
         country={country}
-        pinnedCountries={trackedApp?.countries ?? defaultCountries}
+        pinnedCountries={[...(trackedApp?.countries ?? []), ...defaultCountries]}
         onChange={setCountry}
       />
     </View>

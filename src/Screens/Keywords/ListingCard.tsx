@@ -14,7 +14,9 @@ export const ListingCard = ({ listing, subtitle }: ListingCardProps) => (
     <View accessible style={styles.titleRow}>
       <AppIcon app={listing} size={48} />
       <View style={styles.title}>
-        <AppText variant="title">{listing.name}</AppText>
+        <AppText variant="title" numberOfLines={3}>
+          {listing.name}
+        </AppText>
         <CharacterCount text={listing.name} />
       </View>
     </View>

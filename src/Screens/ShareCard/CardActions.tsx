@@ -23,7 +23,7 @@ export const CardActions = ({ cardView }: { cardView: View | null }) => {
       {saving.data === "denied" && (
         <Banner
           icon="image-off-outline"
-          message="Chartcrest isn't allowed to add to your photos. Use Share instead, or allow it in Settings."
+          message="Chartcrest isn't allowed to add to your photos. Use Share instead."
           action={{ label: "Settings", onPress: () => openSettings() }}
         />
       )}

@@ -44,7 +44,7 @@ export const RankCard = ({ content, width, onIconSettled }: RankCardProps) => {
           <CardText numberOfLines={isNameLong ? 4 : 3} style={isNameLong ? styles.longName : styles.name}>
             {app.name}
           </CardText>
-          <CardText style={styles.seller}>{app.seller}</CardText>
+          <CardText style={isNameLong ? styles.smallSeller : styles.seller}>{app.seller}</CardText>
         </View>
       </View>
       <View style={styles.standing}>
@@ -103,6 +103,7 @@ const getStyles = (palette: CardPalette, scale: number) => {
     name: getFont("bold", 20, palette.text),
     longName: getFont("bold", 14.5, palette.text),
     seller: getFont("regular", 14, palette.secondaryText),
+    smallSeller: getFont("regular", 12, palette.secondaryText),
     standing: { flex: 1, justifyContent: "center", gap: 5 * scale },
     rank: { ...getFont("bold", 124, palette.rank), letterSpacing: -4 * scale, marginVertical: -16 * scale },
     longRank: getFont("bold", 112, palette.rank),

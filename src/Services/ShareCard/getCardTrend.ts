@@ -1,5 +1,5 @@
-import sortedUniqBy from "lodash/sortedUniqBy";
 import { selectSnapshots } from "../../Database/Snapshots";
+import { reduceSegment } from "../../Model/History/Segments";
 import { getChartDepth } from "../../Model/Rank";
 import type { SharedRank } from "../../Model/ShareCard";
 import type { Snapshot } from "../../Model/Snapshot";
@@ -7,8 +7,6 @@ import { DAY_MS } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 
 const TREND_DURATION_MS = 30 * DAY_MS;
-/** One snapshot is kept per step, because eight a day would draw as noise. */
-const TREND_STEP_COUNT = 45;
 
 /**
  * The stored history of the 30 days before `rankedAt`, ending with the shared rank, which a scan does not store.
@@ -17,9 +15,6 @@ const TREND_STEP_COUNT = 45;
 export const getCardTrend = ({ database }: AppContext, { app, chartId, rank, rankedAt }: SharedRank): Snapshot[] => {
   const range = { from: rankedAt - TREND_DURATION_MS, to: rankedAt - 1 };
   const history = selectSnapshots(database, { appId: app.id, chartId }, range);
-  const [first] = history;
-  if (!first) return [];
-  const stepMs = (rankedAt - first.takenAt) / TREND_STEP_COUNT;
-  const samples = sortedUniqBy(history, ({ takenAt }) => Math.floor((takenAt - first.takenAt) / stepMs));
-  return [...samples, { takenAt: rankedAt, rank, depth: getChartDepth(rank) }];
+  if (history.length === 0) return [];
+  return reduceSegment([...history, { takenAt: rankedAt, rank, depth: getChartDepth(rank) }], DAY_MS);
 };
