@@ -17,8 +17,6 @@ const DEFAULT_PAUSE_MS = 5 * SECOND_MS;
 /** A longer Retry-After fails the request instead of keeping the user waiting. */
 const MAX_PAUSE_MS = MINUTE_MS;
 
-export type SalesClient = ReturnType<typeof createSalesClient>;
-
 /** App Store Connect's daily summary reports. Every failure is a `SalesError`, including an abort of `signal`. */
 export const createSalesClient = (
   http: AxiosInstance,

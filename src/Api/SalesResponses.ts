@@ -5,7 +5,7 @@ import { SalesError } from "../Model/Sales/SalesError";
 import type { SalesReport } from "../Model/Sales/SalesReport";
 import { parseCompressedReport } from "./SalesReportParser";
 
-export type SalesResponse = { status: number; data: ArrayBuffer };
+type SalesResponse = { status: number; data: ArrayBuffer };
 
 const errorBodySchema = z.object({
   errors: z.array(z.object({ code: z.string().nullish(), detail: z.string().nullish() })),

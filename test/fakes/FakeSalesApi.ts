@@ -46,9 +46,9 @@ export const SALES_FAULTS = {
   disconnect: "disconnect",
 } satisfies Record<string, FakeOutcome>;
 
-export type SalesFault = keyof typeof SALES_FAULTS;
+type SalesFault = keyof typeof SALES_FAULTS;
 
-export type SalesRequest = FakeRequest & { day: ReportDay };
+type SalesRequest = FakeRequest & { day: ReportDay };
 
 export type FakeSalesApi = FakeServer & {
   /** The only credentials that are accepted. Null revokes the key. */

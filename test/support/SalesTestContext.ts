@@ -6,10 +6,10 @@ import { createSalesRow } from "../fakes/SalesWireFormat";
 import { createTestContext, runUntilSettled } from "./TestContext";
 
 /** 10:00 Pacific on Jan 10, when the report of Jan 9 is published. */
-export const AFTER_PUBLICATION = Date.parse("2027-01-10T18:00:00Z");
+const AFTER_PUBLICATION = Date.parse("2027-01-10T18:00:00Z");
 
 /** Makes the fake accept new credentials and report 10 downloads a day. Returns the credentials. */
-export const createSalesAccount = (fakeSalesApi) => {
+const createSalesAccount = (fakeSalesApi) => {
   fakeSalesApi.credentials = generateSalesCredentials();
   fakeSalesApi.getRows = () => [createSalesRow({ units: "10" })];
   return fakeSalesApi.credentials;

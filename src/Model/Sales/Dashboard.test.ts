@@ -46,6 +46,10 @@ test("distinguishes a missing day, a pending day and a day without sales", () =>
   ]);
 });
 
+test("counts a pending day inside the window as missing from the totals", () => {
+  expect(buildFromRows({ "2027-01-08": "pending", "2027-01-09": [] }).missingDays).toContain("2027-01-08");
+});
+
 test("puts the home currency first, then the currencies with the most units", () => {
   const rows = [
     { currency: "JPY", units: "2", unitProceeds: "300" },

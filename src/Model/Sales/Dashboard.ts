@@ -26,7 +26,7 @@ export type SalesDashboard = {
   days: TrendDay[];
   /** The days that Apple has not published yet, in or after the window, oldest first. */
   pendingDays: ReportDay[];
-  /** The days in the window that never loaded, oldest first. */
+  /** The days of the window that are not in the totals, pending or not, oldest first. */
   missingDays: ReportDay[];
   totals: SalesTotals;
   topApps: TopApp[];
@@ -89,7 +89,7 @@ export const buildDashboard = (
     lastDay,
     days,
     pendingDays: [...reports.keys()].filter((day) => day >= firstDay && reports.get(day)?.status === "pending").sort(),
-    missingDays: windowDays.filter((day) => !reports.has(day)),
+    missingDays: days.filter(({ status }) => status !== "published").map(({ day }) => day),
     totals: orderProceeds(sumTotals(summaries), homeCurrency),
     topApps: getTopApps(summaries, homeCurrency),
     topTerritories: getTopTerritories(summaries),

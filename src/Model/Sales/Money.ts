@@ -3,7 +3,7 @@ import memoize from "lodash/memoize";
 import { getCountryFlag } from "../Country";
 
 /** `amount` is an exact decimal, and `currency` an ISO 4217 code. */
-export type Money = { currency: string; amount: string };
+type Money = { currency: string; amount: string };
 
 /** Zero as English writes it in `currency`, which gives the symbol and the minor unit: "$0.00", "¥0", "CHF 0.00". */
 const formatZero = memoize((currency: string): string =>

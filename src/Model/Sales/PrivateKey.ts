@@ -3,7 +3,7 @@ import { base64nopad, hex } from "@scure/base";
 
 export type PrivateKeyFault = "notAKey" | "incomplete" | "unsupported";
 
-export type ParsedPrivateKey = { secretKey: Uint8Array } | { fault: PrivateKeyFault };
+type ParsedPrivateKey = { secretKey: Uint8Array } | { fault: PrivateKeyFault };
 
 /** Any other PEM label, with its spaces removed: a certificate, a public key, or an RSA, SEC 1 or encrypted key. */
 const OTHER_LABEL_PATTERN = /BEGIN[A-Z]{0,20}(KEY|CERTIFICATE)/;

@@ -9,7 +9,7 @@ import { formatDay } from "../Time";
 /** A calendar day in Pacific Time as "YYYY-MM-DD". Days compare as strings. */
 export type ReportDay = string;
 
-export const WINDOW_DAY_COUNT = 30;
+const WINDOW_DAY_COUNT = 30;
 
 const DAY_PATTERN = "yyyy-MM-dd";
 const NO_BREAK_SPACE = "\u00A0";

@@ -14,7 +14,7 @@ const MESSAGES = {
   malformedReport: "Apple's report couldn't be read.",
 } as const;
 
-export type SalesErrorKind = keyof typeof MESSAGES;
+type SalesErrorKind = keyof typeof MESSAGES;
 
 /** Never holds a request, a response or a cause: those carry the token and the vendor number. */
 export class SalesError extends UserError {

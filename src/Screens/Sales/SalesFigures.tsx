@@ -6,8 +6,8 @@ import { TotalCards } from "./TotalCards";
 import { TrendCard } from "./TrendCard";
 
 export const SalesFigures = ({ dashboard }: { dashboard: SalesDashboard }) => {
-  const { days, totals, topApps, topTerritories } = dashboard;
-  if (topApps.length === 0 && days.every(({ status }) => status === "published")) {
+  const { days, missingDays, totals, topApps, topTerritories } = dashboard;
+  if (topApps.length === 0 && missingDays.length === 0) {
     return (
       <EmptyState
         icon="cash-multiple"

@@ -45,10 +45,13 @@ const SyncNotice = ({ dashboard: { missingDays }, syncedAt, onReconnect }: Sales
 /** Everything that makes the figures below incomplete or old. */
 export const SalesNotices = (props: SalesNoticesProps) => {
   const { pendingDays } = props.dashboard;
+  const { error } = useSalesSync();
+  // Without a successful refresh, Apple may have published these days since.
+  const isPendingCurrent = useIsOnline() && error === null;
   return (
     <>
       <SyncNotice {...props} />
-      {pendingDays.length > 0 && (
+      {isPendingCurrent && pendingDays.length > 0 && (
         <Banner
           tone="info"
           icon="clock-outline"

@@ -4,20 +4,21 @@ import { Card } from "../../Components/Card";
 import { ProgressBar } from "../../Components/ProgressBar";
 import { useNow } from "../../Hooks/useNow";
 import type { SalesSyncProgress } from "../../Hooks/useSales";
+import { estimateRemainingMs } from "../../Model/Refresh";
 import { formatDuration, SECOND_MS } from "../../Model/Time";
 
 type SyncProgressCardProps = { progress: SalesSyncProgress; onStop(): void };
 
 export const SyncProgressCard = ({ progress, onStop }: SyncProgressCardProps) => {
   const { startedAt, completedCount, totalCount } = progress;
-  const elapsedMs = useNow(SECOND_MS) - startedAt;
-  const remainingMs = completedCount > 0 && (elapsedMs / completedCount) * (totalCount - completedCount);
+  const now = useNow(SECOND_MS);
+  const remainingMs = estimateRemainingMs({ startedAt, chartCount: totalCount, settledCount: completedCount }, now);
   return (
     <Card style={styles.card}>
       <View style={styles.progress}>
         <ProgressBar
           label={`Loaded ${completedCount} of ${totalCount} days`}
-          detail={remainingMs ? `${formatDuration(remainingMs)} left` : undefined}
+          detail={remainingMs === null ? undefined : `${formatDuration(remainingMs)} left`}
           completedCount={completedCount}
           totalCount={totalCount}
         />

@@ -2,7 +2,7 @@ import { createStore } from "zustand/vanilla";
 
 export type SalesSyncProgress = { startedAt: number; completedCount: number; totalCount: number };
 
-export type SalesSyncState = {
+type SalesSyncState = {
   /** The refresh that is running, if any. */
   run: { controller: AbortController; completion: Promise<void> } | null;
   progress: SalesSyncProgress | null;

@@ -1,5 +1,8 @@
 import { execFileSync } from "node:child_process";
 
+const SCRIPT_PATH = require.resolve("../../../test/support/printRequestedSalesDays.ts");
+
+/** `days` are the test day, and the newest and oldest day of the refresh. */
 const CASES = [
   {
     name: "just before Pacific midnight",
@@ -30,7 +33,7 @@ describe.each(["Asia/Tokyo", "Pacific/Honolulu", "America/Los_Angeles"])("a phon
     const commandArguments = [
       "--import",
       "tsx",
-      "test/support/printRequestedSalesDays.ts",
+      SCRIPT_PATH,
       ...CASES.map(({ time }) => time),
     ];
     const output = execFileSync(process.execPath, commandArguments, { env: { ...process.env, TZ: timeZone } });
