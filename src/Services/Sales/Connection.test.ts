@@ -83,6 +83,15 @@ test("stores no connection when the keychain write fails", async () => {
   expect(getSalesOverview(context)).toBeNull();
 });
 
+test("replaces a keychain item that cannot be read", async () => {
+  const { context, fakes, credentials, connect } = await createSalesTestContext();
+  jest.spyOn(fakes.secureStorage, "getItem").mockRejectedValueOnce(new Error("Could not decrypt the value"));
+
+  await connect();
+
+  expect(await loadCredentials(context)).toEqual(credentials);
+});
+
 test("leaves no key when the database write fails", async () => {
   const { context, fakes, connect } = await createSalesTestContext();
   makeDatabaseReadOnly(context);

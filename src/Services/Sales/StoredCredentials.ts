@@ -30,7 +30,8 @@ export const replaceCredentials = async (
   commit: () => void,
 ): Promise<void> => {
   const { secureStorage } = context;
-  const previousText = await secureStorage.getItem(KEYCHAIN_KEY);
+  // An item that can no longer be decrypted must not prevent its own replacement.
+  const previousText = await secureStorage.getItem(KEYCHAIN_KEY).catch(() => null);
   await secureStorage.setItem(KEYCHAIN_KEY, JSON.stringify(item));
   try {
     commit();

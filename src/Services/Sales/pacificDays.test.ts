@@ -30,12 +30,7 @@ describe.each(["Asia/Tokyo", "Pacific/Honolulu", "America/Los_Angeles"])("a phon
   let requestedDaysByCase: string[][];
 
   beforeAll(() => {
-    const commandArguments = [
-      "--import",
-      "tsx",
-      SCRIPT_PATH,
-      ...CASES.map(({ time }) => time),
-    ];
+    const commandArguments = ["--import", "tsx", SCRIPT_PATH, ...CASES.map(({ time }) => time)];
     const output = execFileSync(process.execPath, commandArguments, { env: { ...process.env, TZ: timeZone } });
     requestedDaysByCase = JSON.parse(output.toString());
   });
