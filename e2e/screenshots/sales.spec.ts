@@ -23,7 +23,7 @@ test("dashboard @main", async ({ preview, page }) => {
   await preview.capture("sales-top-lists");
 });
 
-test("sheets", async ({ preview, page }) => {
+test("sheets", async ({ preview }) => {
   await openSales(preview, "demo", "Top apps");
   await preview.press(/more currencies/);
   await preview.capture("sales-currencies");
@@ -33,7 +33,7 @@ test("sheets", async ({ preview, page }) => {
   await preview.capture("sales-app");
 
   await preview.press("Close Inkwell Notes");
-  await page.getByLabel("Sales options").press("Enter");
+  await preview.press("Sales options");
   await preview.capture("sales-menu");
 
   await preview.press("Disconnect");

@@ -1,3 +1,4 @@
+import compact from "lodash/compact";
 import { Banner, OfflineBanner } from "../../Components/Banner";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useNow } from "../../Hooks/useNow";
@@ -33,8 +34,7 @@ const SyncNotice = ({ dashboard: { missingDays }, syncedAt, onReconnect }: Sales
   }
   if (!hasProblem) return null;
 
-  const summary = gapMessage ?? "Couldn't refresh.";
-  const message = error === null ? summary : `${summary} ${describeError(error)}`;
+  const message = compact([gapMessage, error !== null && describeError(error)]).join(" ");
   return isCredentialError(error) ? (
     <Banner icon="key-alert-outline" message={message} action={{ label: "Reconnect", onPress: onReconnect }} />
   ) : (

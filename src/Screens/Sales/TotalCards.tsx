@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { Touchable } from "../../Components/Touchable";
@@ -14,15 +14,34 @@ import { METRIC_STYLES } from "./Metrics";
 import { ProceedsSheet } from "./ProceedsSheet";
 
 const SECONDARY_CURRENCY_COUNT = 2;
-/** The longest count that fits half of a 320-point screen in the large type. */
-const MAX_LARGE_COUNT_LENGTH = 6;
+const MAX_NARROW_WIDTH = 360;
 
-type TotalCardProps = { metric: SalesMetric; label?: string; value: string; isCompact?: boolean; children?: ReactNode };
+/** Chooses the smaller type, and then one card a row, so that a count of `countLength` characters is never cut off. */
+const getCountLayout = (countLength: number, windowWidth: number) => {
+  const isNarrow = windowWidth <= MAX_NARROW_WIDTH;
+  return { isCompact: isNarrow || countLength > 7, isStacked: countLength > (isNarrow ? 7 : 10) };
+};
 
-const TotalCard = ({ metric, label = METRIC_STYLES[metric].label, value, isCompact, children }: TotalCardProps) => {
+type TotalCardProps = {
+  metric: SalesMetric;
+  label?: string;
+  value: string;
+  isCompact: boolean;
+  isHalfWidth?: boolean;
+  children?: ReactNode;
+};
+
+const TotalCard = ({
+  metric,
+  label = METRIC_STYLES[metric].label,
+  value,
+  isCompact,
+  isHalfWidth,
+  children,
+}: TotalCardProps) => {
   const color = getSeriesColor(useTheme(), METRIC_STYLES[metric].colorIndex);
   return (
-    <Card accentColor={color} style={styles.card}>
+    <Card accentColor={color} style={isHalfWidth && styles.halfCard}>
       <View style={styles.content}>
         <View accessible aria-label={`${label}: ${value}`} style={styles.total}>
           <AppText variant="caption" color="secondaryText">
@@ -65,25 +84,24 @@ export const TotalCards = ({ totals }: { totals: SalesTotals }) => {
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const [mainProceeds, ...otherProceeds] = totals.proceeds;
   const [downloads, updates] = [formatNumber(totals.downloads), formatNumber(totals.updates)];
-  const isCompact = Math.max(downloads.length, updates.length) > MAX_LARGE_COUNT_LENGTH;
+  const { width } = useWindowDimensions();
+  const { isCompact, isStacked } = getCountLayout(Math.max(downloads.length, updates.length), width);
   return (
     <>
-      <View style={styles.row}>
-        <TotalCard metric="downloads" value={downloads} isCompact={isCompact} />
-        <TotalCard metric="updates" value={updates} isCompact={isCompact} />
+      <View style={isStacked ? styles.column : styles.row}>
+        <TotalCard metric="downloads" value={downloads} isCompact={isCompact} isHalfWidth={!isStacked} />
+        <TotalCard metric="updates" value={updates} isCompact={isCompact} isHalfWidth={!isStacked} />
       </View>
-      <View style={styles.row}>
-        <TotalCard
-          metric="proceeds"
-          label="Estimated proceeds"
-          value={mainProceeds ? formatMoney(mainProceeds) : "None"}
-          isCompact={isCompact}
-        >
-          {otherProceeds.length > 0 && (
-            <OtherCurrencies proceeds={otherProceeds} onPress={() => setIsSheetVisible(true)} />
-          )}
-        </TotalCard>
-      </View>
+      <TotalCard
+        metric="proceeds"
+        label="Estimated proceeds"
+        value={mainProceeds ? formatMoney(mainProceeds) : "None"}
+        isCompact={isCompact}
+      >
+        {otherProceeds.length > 0 && (
+          <OtherCurrencies proceeds={otherProceeds} onPress={() => setIsSheetVisible(true)} />
+        )}
+      </TotalCard>
       <ProceedsSheet
         title="Estimated proceeds"
         proceeds={totals.proceeds}
@@ -96,7 +114,8 @@ export const TotalCards = ({ totals }: { totals: SalesTotals }) => {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: GAP },
-  card: { flex: 1 },
+  column: { gap: GAP },
+  halfCard: { flex: 1 },
   content: { flexDirection: "row", flexWrap: "wrap", alignItems: "flex-end", marginVertical: -3 },
   total: { maxWidth: "100%" },
   otherCurrencies: { flexGrow: 1, alignItems: "flex-end" },
