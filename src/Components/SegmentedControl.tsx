@@ -55,7 +55,7 @@ const getStyles = (theme: Theme) =>
       alignItems: "center",
       justifyContent: "center",
       gap: 4,
-      paddingHorizontal: 10,
+      paddingHorizontal: 7,
       borderRadius: PILL_RADIUS,
     },
     selectedSegment: { backgroundColor: theme.selectedSegment },
