@@ -38,25 +38,26 @@ export const TabNavigator = () => {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
   return (
-    <Tab.Navigator
-      screenLayout={({ children }) => <ToastHost>{children}</ToastHost>}
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarAccessibilityLabel: `${route.name} tab`,
-        tabBarIcon: ({ focused }) => <TabIcon name={TAB_ICONS[route.name]} isFocused={focused} />,
-        tabBarIconStyle: styles.icon,
-        tabBarLabelPosition: "below-icon",
-        tabBarLabelStyle: styles.label,
-        tabBarInactiveTintColor: theme.secondaryText,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
-      })}
-    >
-      <Tab.Screen name="Search" component={SearchScreen} />
-      <Tab.Screen name="Tracking" component={TrackingScreen} />
-      <Tab.Screen name="Charts" component={ChartsScreen} />
-      <Tab.Screen name="Sales" component={SalesScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
-    </Tab.Navigator>
+    <ToastHost tabBarHeight={TAB_BAR_HEIGHT}>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarAccessibilityLabel: `${route.name} tab`,
+          tabBarIcon: ({ focused }) => <TabIcon name={TAB_ICONS[route.name]} isFocused={focused} />,
+          tabBarIconStyle: styles.icon,
+          tabBarLabelPosition: "below-icon",
+          tabBarLabelStyle: styles.label,
+          tabBarInactiveTintColor: theme.secondaryText,
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
+        })}
+      >
+        <Tab.Screen name="Search" component={SearchScreen} />
+        <Tab.Screen name="Tracking" component={TrackingScreen} />
+        <Tab.Screen name="Charts" component={ChartsScreen} />
+        <Tab.Screen name="Sales" component={SalesScreen} />
+        <Tab.Screen name="Settings" component={SettingsScreen} />
+      </Tab.Navigator>
+    </ToastHost>
   );
 };
 

@@ -10,7 +10,7 @@ import { useNow } from "../../Hooks/useNow";
 import { getChartKey, isChartPublished } from "../../Model/Chart";
 import { describeError } from "../../Model/Errors";
 import type { TabProps } from "../../Navigation/Routes";
-import { PauseBanner } from "../Search/PauseBanner";
+import { PauseBanner } from "../Shared/PauseBanner";
 import { ChartPickers } from "./ChartPickers";
 import { ChartPlaceholder, UnpublishedChartNotice } from "./ChartPlaceholder";
 import { DailyList } from "./DailyList";

@@ -15,7 +15,7 @@ import { getCountryName, type CountryCode } from "../../Model/Country";
 import { isAppStoreError, UserError } from "../../Model/Errors";
 import { PLATFORM_NAMES, type StorePlatform } from "../../Model/Platform";
 import { CARD_PADDING, GAP } from "../../Theme/Layout";
-import { PauseBanner } from "./PauseBanner";
+import { PauseBanner } from "../Shared/PauseBanner";
 import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, SearchResultRow, type ResultActions } from "./SearchResultRow";
 
 type SearchResultsProps = ResultActions & {

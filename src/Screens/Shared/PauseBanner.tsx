@@ -3,7 +3,7 @@ import { useNow } from "../../Hooks/useNow";
 import { usePausedUntil } from "../../Hooks/useRequestQueueStatus";
 import { formatDuration, SECOND_MS } from "../../Model/Time";
 
-/** Explains a search that waits for the request queue's back-off. */
+/** Explains a load that waits for the request queue's back-off. */
 export const PauseBanner = () => {
   const pausedUntil = usePausedUntil();
   const now = useNow(SECOND_MS);
