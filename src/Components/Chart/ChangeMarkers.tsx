@@ -1,4 +1,3 @@
-import clamp from "lodash/clamp";
 import { StyleSheet, View } from "react-native";
 import Svg, { Line } from "react-native-svg";
 import type { Marker } from "../../Model/History/Markers";
@@ -6,23 +5,28 @@ import { PILL_RADIUS } from "../../Theme/Layout";
 import { useTheme } from "../../Theme/ThemeContext";
 import { PLOT_LABEL_HEIGHT, PlotLabel } from "./PlotLabel";
 import type { PlotScale } from "./PlotScale";
+import { RANK_LABEL_WIDTH } from "./RankAxes";
 
 const PILL_OFFSET = 6;
+const PILL_GAP = 2;
 const PILL_HEIGHT = PLOT_LABEL_HEIGHT + 2;
 const MAX_PILL_WIDTH = 120;
 const CHARACTER_WIDTH = 6.5;
 
-export const MARKER_LANE_HEIGHT = PILL_OFFSET + PILL_HEIGHT;
+/** The height that the pills add between the plot and the time labels. */
+export const MARKER_LANE_HEIGHT = PILL_HEIGHT + PILL_GAP;
 
 type Pill = Marker & { left: number; width: number };
 
-/** Where two pills would overlap, the newer one stays. The selection box still names the other. */
+/** Where two pills would overlap, the older one moves left, and is dropped once it would leave its line. */
 const layOutPills = (markers: readonly Marker[], scale: PlotScale): Pill[] => {
   const pills: Pill[] = [];
   for (const marker of [...markers].reverse()) {
     const width = Math.min(marker.label.length * CHARACTER_WIDTH + 14, MAX_PILL_WIDTH);
-    const left = clamp(scale.getX(marker.time) - width / 2, -PILL_OFFSET, scale.width + PILL_OFFSET - width);
-    if (left + width < (pills.at(-1)?.left ?? Infinity)) pills.push({ ...marker, left, width });
+    const x = scale.getX(marker.time);
+    const maxRight = (pills.at(-1)?.left ?? scale.width + PILL_OFFSET + PILL_GAP) - PILL_GAP;
+    const left = Math.min(x - width / 2, maxRight - width);
+    if (x <= left + width && left >= -RANK_LABEL_WIDTH) pills.push({ ...marker, left, width });
   }
   return pills;
 };

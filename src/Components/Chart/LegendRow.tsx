@@ -4,12 +4,10 @@ import { getHistoryStats } from "../../Model/History/HistoryRange";
 import type { RankLine } from "../../Model/History/RankLine";
 import { findSnapshotAt } from "../../Model/History/Selection";
 import { describeRankChange, formatPosition, getRankChange } from "../../Model/Rank";
-import { PILL_RADIUS } from "../../Theme/Layout";
-import { getSeriesColor } from "../../Theme/Theme";
-import { useTheme } from "../../Theme/ThemeContext";
 import { AppRow } from "../AppRow";
 import { AppText } from "../AppText";
 import { RankChangeLabel } from "../RankChangeLabel";
+import { LineSwatch } from "./LineSwatch";
 
 type LegendRowProps = {
   line: RankLine;
@@ -21,7 +19,6 @@ type LegendRowProps = {
 
 /** A line's colour, app and rank, with the change since the start of the line. Place it in a `ListSection`. */
 export const LegendRow = ({ line, selectedAt, isDimmed, onPress }: LegendRowProps) => {
-  const color = getSeriesColor(useTheme(), line.colorIndex);
   const stats = getHistoryStats(line.snapshots);
   const snapshot = selectedAt === null ? stats?.latest : findSnapshotAt(line.snapshots, selectedAt)?.snapshot;
   const change = stats && snapshot && snapshot !== stats.first ? getRankChange(stats.first, snapshot) : null;
@@ -31,7 +28,7 @@ export const LegendRow = ({ line, selectedAt, isDimmed, onPress }: LegendRowProp
       app={line.app}
       iconSize={32}
       accessibilityLabel={joinCaption(line.app.name, rankLabel, change && describeRankChange(change))}
-      leading={<View style={[styles.swatch, { borderColor: color }, !isDimmed && { backgroundColor: color }]} />}
+      leading={<LineSwatch colorIndex={line.colorIndex} isHollow={isDimmed} />}
       trailing={
         <View style={styles.values}>
           <AppText
@@ -50,7 +47,6 @@ export const LegendRow = ({ line, selectedAt, isDimmed, onPress }: LegendRowProp
 };
 
 const styles = StyleSheet.create({
-  swatch: { width: 10, height: 10, borderWidth: 1.5, borderRadius: PILL_RADIUS },
   values: { flexDirection: "row", alignItems: "center", gap: 4 },
   change: { minWidth: 44, alignItems: "flex-end" },
 });

@@ -39,13 +39,13 @@ export const PlotView = ({
   onSelect,
   highlightedAppId = null,
 }: PlotViewProps) => {
-  const markerLaneHeight = markers.length > 0 ? MARKER_LANE_HEIGHT - 4 : 0;
+  const markerLaneHeight = markers.length > 0 ? MARKER_LANE_HEIGHT : 0;
   const plotSize = {
     width: size.width - PLOT_INSETS.left - PLOT_INSETS.right,
     height: size.height - PLOT_INSETS.top - PLOT_INSETS.bottom - markerLaneHeight,
   };
   const scale = createPlotScale(plot, plotSize);
-  const layerProps = { plot, scale, highlightedAppId };
+  const dottedLines = plot.lines.filter(({ app }) => highlightedAppId === null || app.id === highlightedAppId);
   const times = plot.selectableTimes;
 
   const findTimeAt = (x: number) => findNearestTime(times, scale.getTime(x - PLOT_INSETS.left));
@@ -67,8 +67,8 @@ export const PlotView = ({
         <RankAxes plot={plot} scale={scale} timeLabelTop={size.height - PLOT_INSETS.top - PLOT_LABEL_HEIGHT} />
         <ChangeMarkers markers={markers} scale={scale} />
         <RankLines plot={plot} size={plotSize} highlightedAppId={highlightedAppId} />
-        <EndDots {...layerProps} />
-        {selectedAt !== null && <Crosshair {...layerProps} selectedAt={selectedAt} />}
+        <EndDots lines={dottedLines} scale={scale} />
+        {selectedAt !== null && <Crosshair lines={dottedLines} scale={scale} selectedAt={selectedAt} />}
         <PlotNote plot={plot} scale={scale} />
       </View>
     </ScrubArea>

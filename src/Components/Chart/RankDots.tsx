@@ -1,65 +1,50 @@
 import { StyleSheet, View } from "react-native";
-import type { RankLine } from "../../Model/History/RankLine";
 import type { RankPlot } from "../../Model/History/RankPlot";
 import { findSnapshotAt } from "../../Model/History/Selection";
 import { PILL_RADIUS } from "../../Theme/Layout";
-import { applyOpacity, getSeriesColor } from "../../Theme/Theme";
+import { getSeriesColor } from "../../Theme/Theme";
 import { useTheme } from "../../Theme/ThemeContext";
 import type { PlotScale } from "./PlotScale";
-import { DIMMED_OPACITY } from "./RankLines";
 
-type DotProps = { x: number; y: number; size: number; line: RankLine; highlightedAppId: string | null };
+type DotProps = { x: number; y: number; size: number; colorIndex: number };
 
-const Dot = ({ x, y, size, line, highlightedAppId }: DotProps) => {
+const Dot = ({ x, y, size, colorIndex }: DotProps) => {
   const theme = useTheme();
-  const isDimmed = highlightedAppId !== null && highlightedAppId !== line.app.id;
-  const backgroundColor = applyOpacity(getSeriesColor(theme, line.colorIndex), isDimmed ? DIMMED_OPACITY : 1);
   const frame = { left: x - size / 2, top: y - size / 2, width: size, height: size };
-  return <View style={[styles.dot, frame, { backgroundColor, borderColor: theme.surface }]} />;
+  const colors = { backgroundColor: getSeriesColor(theme, colorIndex), borderColor: theme.surface };
+  return <View testID="rank-dot" style={[styles.dot, frame, colors]} />;
 };
 
-type DotLayerProps = { plot: RankPlot; scale: PlotScale; highlightedAppId: string | null };
+type DotLayerProps = { lines: RankPlot["lines"]; scale: PlotScale };
 
 /** A dot at the end of each line, and on each snapshot that has no neighbour to connect to. */
-export const EndDots = ({ plot, scale, highlightedAppId }: DotLayerProps) =>
-  [...plot.lines].reverse().flatMap((line) =>
-    line.segments.map((segment, index) => {
+export const EndDots = ({ lines, scale }: DotLayerProps) =>
+  [...lines].reverse().flatMap(({ app, colorIndex, segments }) =>
+    segments.map((segment, index) => {
       const snapshot = segment.at(-1);
-      const isLastSegment = index === line.segments.length - 1;
+      const isLastSegment = index === segments.length - 1;
       if (!snapshot || (segment.length > 1 && !isLastSegment)) return null;
       return (
         <Dot
-          key={`${line.app.id}|${index}`}
+          key={`${app.id}|${index}`}
           x={scale.getX(snapshot.takenAt)}
           y={scale.getY(snapshot.rank)}
-          size={isLastSegment && plot.lines.length === 1 ? 12 : 9}
-          line={line}
-          highlightedAppId={highlightedAppId}
+          size={isLastSegment && lines.length === 1 ? 12 : 10}
+          colorIndex={colorIndex}
         />
       );
     }),
   );
 
 /** A vertical line at `selectedAt`, with a dot on each line that has data there. */
-export const Crosshair = ({ plot, scale, highlightedAppId, selectedAt }: DotLayerProps & { selectedAt: number }) => {
+export const Crosshair = ({ lines, scale, selectedAt }: DotLayerProps & { selectedAt: number }) => {
   const x = scale.getX(selectedAt);
   return (
     <>
       <View style={[styles.crosshair, { left: x - 0.5, backgroundColor: useTheme().secondaryText }]} />
-      {[...plot.lines].reverse().map((line) => {
-        const selected = findSnapshotAt(line.snapshots, selectedAt);
-        return (
-          selected && (
-            <Dot
-              key={line.app.id}
-              x={x}
-              y={scale.getY(selected.snapshot.rank)}
-              size={14}
-              line={line}
-              highlightedAppId={highlightedAppId}
-            />
-          )
-        );
+      {[...lines].reverse().map(({ app, colorIndex, snapshots }) => {
+        const snapshot = findSnapshotAt(snapshots, selectedAt)?.snapshot;
+        return snapshot && <Dot key={app.id} x={x} y={scale.getY(snapshot.rank)} size={14} colorIndex={colorIndex} />;
       })}
     </>
   );

@@ -9,7 +9,7 @@ import type { PlotSize } from "./PlotScale";
 /** The space that `LineChart` leaves around its plot area when it draws no labels. It has no prop for this. */
 export const LINE_CHART_INSETS = { top: 16, right: 18, bottom: 12, left: 10 };
 
-export const DIMMED_OPACITY = 0.2;
+const DIMMED_OPACITY = 0.2;
 
 type Row = Record<string, Date | number | null>;
 
@@ -37,6 +37,7 @@ type RankLinesProps = { plot: RankPlot; size: PlotSize; highlightedAppId: string
 export const RankLines = ({ plot, size, highlightedAppId }: RankLinesProps) => {
   const theme = useTheme();
   const { topRank, bottomRank, hasUnranked, ticks } = plot.rankAxis;
+  const hasBandEdge = topRank < TOP_BAND_RANK && TOP_BAND_RANK < bottomRank;
   const series = plot.lines.map(({ app, colorIndex }, index) => ({
     yKey: app.id,
     color: getSeriesColor(theme, colorIndex),
@@ -60,7 +61,7 @@ export const RankLines = ({ plot, size, highlightedAppId }: RankLinesProps) => {
         theme={{ background: "transparent", plotBackground: "transparent" }}
         yDomain={[bottomRank, topRank]}
         referenceLines={gridLines}
-        referenceBands={[{ y1: topRank, y2: Math.max(topRank, TOP_BAND_RANK), color: theme.primary, opacity: 0.09 }]}
+        referenceBands={hasBandEdge ? [{ y1: topRank, y2: TOP_BAND_RANK, color: theme.primary, opacity: 0.09 }] : []}
         area={series.length === 1}
         areaFill={{ fromOpacity: 0.16, toOpacity: 0 }}
         showDots={false}

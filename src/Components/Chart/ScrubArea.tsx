@@ -31,10 +31,12 @@ export const ScrubArea = ({ label, valueText, onScrub, onTap, onStep, style, chi
       .onUpdate(({ x }) => onScrub(x));
   const gesture = Gesture.Race(
     createPan()
+      .withTestId("chart-drag")
       .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
       .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE]),
     createPan().activateAfterLongPress(HOLD_DURATION_MS),
     Gesture.Tap()
+      .withTestId("chart-tap")
       .runOnJS(true)
       .maxDistance(SCROLL_DISTANCE)
       .onStart(({ x }) => onTap(x)),

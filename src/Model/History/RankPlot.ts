@@ -22,30 +22,42 @@ export type RankPlot = {
   selectableTimes: number[];
 };
 
-const listGaps = (times: readonly number[], endTime: number): TimeSpan[] =>
-  times
-    .map((from, index) => ({ from, to: times[index + 1] ?? endTime }))
-    .filter(({ from, to }) => to - from > MAX_SNAPSHOT_INTERVAL_MS);
+/** The span from the first of `snapshots` to the last, as a list that is empty when `snapshots` is. */
+const listSpans = (snapshots: readonly Snapshot[]): TimeSpan[] => {
+  const [first, last] = [snapshots[0], snapshots.at(-1)];
+  return first && last ? [{ from: first.takenAt, to: last.takenAt }] : [];
+};
 
-const listTimes = (snapshots: readonly Snapshot[]): number[] =>
-  sortedUniq(sortBy(snapshots.map(({ takenAt }) => takenAt)));
+const listGaps = (segments: readonly Snapshot[][], { to: endTime }: TimeSpan): TimeSpan[] => {
+  const gaps: TimeSpan[] = [];
+  let coveredUntil: number | undefined;
+  for (const { from, to } of [...sortBy(segments.flatMap(listSpans), "from"), { from: endTime, to: endTime }]) {
+    coveredUntil ??= from;
+    if (from - coveredUntil > MAX_SNAPSHOT_INTERVAL_MS) gaps.push({ from: coveredUntil, to: from });
+    coveredUntil = Math.max(coveredUntil, to);
+  }
+  return gaps;
+};
 
 /** Fits `lines` into `width` points, from their first snapshot to `now`. */
 export const buildRankPlot = (lines: readonly RankLine[], now: number, width: number): RankPlot => {
-  const snapshots = lines.flatMap((line) => line.snapshots);
-  const times = listTimes(snapshots);
-  const span = { from: times[0] ?? now, to: Math.max(times.at(-1) ?? now, now) };
-  const timeAxis = fitTimeAxis(span, width / MIN_TIME_TICK_DISTANCE);
+  const spans = lines.flatMap(({ snapshots }) => listSpans(snapshots));
+  const timeAxis = fitTimeAxis(
+    { from: Math.min(now, ...spans.map(({ from }) => from)), to: Math.max(now, ...spans.map(({ to }) => to)) },
+    width / MIN_TIME_TICK_DISTANCE,
+  );
   const bucketMs = ((timeAxis.to - timeAxis.from) * BUCKET_WIDTH) / width;
   const reducedLines = lines.map((line) => ({
     ...line,
     segments: splitAtGaps(line.snapshots).map((segment) => reduceSegment(segment, bucketMs)),
   }));
+  const segments = reducedLines.flatMap((line) => line.segments);
+  const drawnSnapshots = segments.flat();
   return {
-    rankAxis: fitRankAxis(snapshots),
+    rankAxis: fitRankAxis(drawnSnapshots),
     timeAxis,
     lines: reducedLines,
-    gaps: listGaps(times, timeAxis.to),
-    selectableTimes: listTimes(reducedLines.flatMap(({ segments }) => segments.flat())),
+    gaps: listGaps(segments, timeAxis),
+    selectableTimes: sortedUniq(sortBy(drawnSnapshots.map(({ takenAt }) => takenAt))),
   };
 };

@@ -1,6 +1,5 @@
-import groupBy from "lodash/groupBy";
-import maxBy from "lodash/maxBy";
-import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
+import uniq from "lodash/uniq";
 import { getEffectiveRank } from "../Rank";
 import type { Snapshot } from "../Snapshot";
 import { DAY_MS } from "../Time";
@@ -25,8 +24,14 @@ export const splitAtGaps = (snapshots: readonly Snapshot[]): Snapshot[][] => {
  * epoch, so a new snapshot does not change which older ones are kept.
  */
 export const reduceSegment = (segment: readonly Snapshot[], bucketMs: number): Snapshot[] => {
-  const buckets = Object.values(groupBy(segment, ({ takenAt }) => Math.floor(takenAt / bucketMs)));
-  const extremes = buckets.flatMap((bucket) => [minBy(bucket, getEffectiveRank), maxBy(bucket, getEffectiveRank)]);
-  const retained = new Set([segment[0], ...extremes, segment.at(-1)]);
-  return segment.filter((snapshot) => retained.has(snapshot));
+  const extremesByBucket = new Map<number, { best: Snapshot; worst: Snapshot }>();
+  for (const snapshot of segment) {
+    const bucketIndex = Math.floor(snapshot.takenAt / bucketMs);
+    const extremes = extremesByBucket.get(bucketIndex);
+    if (!extremes) extremesByBucket.set(bucketIndex, { best: snapshot, worst: snapshot });
+    else if (getEffectiveRank(snapshot) < getEffectiveRank(extremes.best)) extremes.best = snapshot;
+    else if (getEffectiveRank(snapshot) > getEffectiveRank(extremes.worst)) extremes.worst = snapshot;
+  }
+  const extremes = [...extremesByBucket.values()].flatMap(({ best, worst }) => [best, worst]);
+  return sortBy(uniq([...segment.slice(0, 1), ...extremes, ...segment.slice(-1)]), "takenAt");
 };

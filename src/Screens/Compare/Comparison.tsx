@@ -59,7 +59,7 @@ export const Comparison = ({ app, chartId, dayCount, navigation }: ComparisonPro
           />
           {boxLine && lines.some(({ snapshots }) => snapshots.length > 0) ? (
             <>
-              <RankSelectionBox line={boxLine} changes={changes} selectedAt={selectedAt} />
+              <RankSelectionBox isComparing line={boxLine} changes={changes} selectedAt={selectedAt} />
               <RankChart
                 lines={lines}
                 changes={changes}

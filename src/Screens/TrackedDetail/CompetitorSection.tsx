@@ -21,7 +21,7 @@ export const CompetitorSection = ({ lines, onCompare, onEdit }: CompetitorSectio
         <ListRow
           icon="plus-circle-outline"
           title="Add competitors"
-          description={`Compare with up to ${MAX_COMPETITORS} apps and see who is rising.`}
+          description={`Compare with up to ${MAX_COMPETITORS} apps.`}
           hasChevron
           onPress={onEdit}
         />

@@ -30,7 +30,8 @@ export const HistoryCard = (props: HistoryCardProps) => {
   const { appId, chartIds, chartId, series, history, dayCount, selectedAt } = props;
   const { onChangeChart, onChangeRange, onSelect, onRefresh } = props;
   const { changes, rangeStart, now } = history;
-  const [line] = history.lines;
+  const ownLines = history.lines.slice(0, 1);
+  const [line] = ownLines;
   const isLoading = useIsLoadingRanks(appId);
   return (
     <Card>
@@ -42,7 +43,7 @@ export const HistoryCard = (props: HistoryCardProps) => {
       {line && line.snapshots.length > 0 ? (
         <>
           <RankSelectionBox line={line} changes={changes} selectedAt={selectedAt} />
-          <RankChart lines={[line]} changes={changes} now={now} selectedAt={selectedAt} onSelect={onSelect} />
+          <RankChart lines={ownLines} changes={changes} now={now} selectedAt={selectedAt} onSelect={onSelect} />
         </>
       ) : (
         <MissingHistory

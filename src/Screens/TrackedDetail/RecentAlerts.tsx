@@ -4,7 +4,7 @@ import { ListRow, ListSection } from "../../Components/List";
 import { useAlerts, useMarkAlertsRead } from "../../Hooks/useAlerts";
 import { useNow } from "../../Hooks/useNow";
 import type { ChartId } from "../../Model/Chart";
-import { formatAge } from "../../Model/Time";
+import { DAY_MS, formatAge, formatDay } from "../../Model/Time";
 
 const RECENT_ALERT_COUNT = 5;
 
@@ -25,7 +25,7 @@ export const RecentAlerts = ({ appId, onShowChart }: RecentAlertsProps) => {
         <AlertRow
           key={alert.id}
           alert={alert}
-          timeLabel={formatAge(alert.firedAt, now)}
+          timeLabel={now - alert.firedAt < DAY_MS ? formatAge(alert.firedAt, now) : formatDay(alert.firedAt)}
           onPress={() => onShowChart(alert.chartId)}
         />
       ))}
