@@ -1,7 +1,7 @@
 import { AppHeader } from "../../Components/AppHeader";
 import { useNow } from "../../Hooks/useNow";
 import type { ChartId } from "../../Model/Chart";
-import { getCountryName } from "../../Model/Country";
+import { getShortCountryName } from "../../Model/Country";
 import { joinCaption } from "../../Model/Format";
 import type { SeriesState } from "../../Model/Snapshot";
 import { formatAge } from "../../Model/Time";
@@ -13,7 +13,7 @@ type DetailHeaderProps = { app: TrackedApp; chartId: ChartId | null; series: Ser
 export const DetailHeader = ({ app, chartId, series }: DetailHeaderProps) => {
   const now = useNow();
   const caption = joinCaption(
-    chartId ? getCountryName(chartId.country) : app.seller,
+    chartId ? getShortCountryName(chartId.country) : app.seller,
     series && `Updated ${formatAge(series.refreshedAt, now)}`,
   );
   return <AppHeader app={app} caption={caption} />;

@@ -32,6 +32,7 @@ export const HistoryCard = (props: HistoryCardProps) => {
   const { changes, rangeStart, now } = history;
   const ownLines = history.lines.slice(0, 1);
   const [line] = ownLines;
+  const onlySnapshotTime = line?.snapshots.length === 1 ? (line.snapshots[0]?.takenAt ?? null) : null;
   const isLoading = useIsLoadingRanks(appId);
   return (
     <Card>
@@ -42,7 +43,7 @@ export const HistoryCard = (props: HistoryCardProps) => {
       <HistoryStats snapshots={line?.snapshots ?? []} dayCount={dayCount} rangeStart={rangeStart} now={now} />
       {line && line.snapshots.length > 0 ? (
         <>
-          <RankSelectionBox line={line} changes={changes} selectedAt={selectedAt} />
+          <RankSelectionBox line={line} changes={changes} selectedAt={selectedAt ?? onlySnapshotTime} />
           <RankChart lines={ownLines} changes={changes} now={now} selectedAt={selectedAt} onSelect={onSelect} />
         </>
       ) : (

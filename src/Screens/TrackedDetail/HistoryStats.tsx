@@ -25,13 +25,14 @@ export const HistoryStats = ({ snapshots, dayCount, rangeStart, now }: HistorySt
   const { first, latest, best, change } = getHistoryStats(snapshots) ?? {};
   const startsLate = first && first.takenAt - rangeStart > MAX_SNAPSHOT_INTERVAL_MS;
   const endsEarly = latest && now - latest.takenAt > MAX_SNAPSHOT_INTERVAL_MS;
+  const changeLabel = startsLate ? `Since ${formatDay(first.takenAt)}` : `${dayCount} days`;
   return (
     <StatRow
       stats={[
         { label: endsEarly ? `On ${formatDay(latest.takenAt)}` : "Now", value: renderPosition(latest) },
         { label: "Best", value: renderPosition(best) },
         {
-          label: startsLate ? `Since ${formatDay(first.takenAt)}` : `${dayCount} days`,
+          label: change ? changeLabel : "Change",
           value:
             change && change.kind !== "unranked" ? (
               <RankChangeLabel change={change} variant="number" />

@@ -90,14 +90,14 @@ export const TrackedDetail = ({ app, requestedChartId, navigation, onDelete }: T
               onCompare={() => navigation.navigate("Compare", { appId: app.id, chartId, dayCount })}
               onEdit={() => navigation.navigate("CompetitorPicker", { appId: app.id, chartId })}
             />
+            <AlertSettings app={app} onChange={updateApp} />
+            <RecentAlerts appId={app.id} onShowChart={showAlertChart} />
           </>
         ) : (
           <Card>
             <EmptyState icon="laptop-off" title="No chart to follow" message={MAC_FEED_NOTICE} />
           </Card>
         )}
-        <AlertSettings app={app} onChange={updateApp} />
-        <RecentAlerts appId={app.id} onShowChart={showAlertChart} />
         <ChartSettings app={app} onChange={updateApp} onEditCountries={editCountries} />
       </PageScrollView>
       <CountriesSheet
