@@ -4,10 +4,20 @@ import { deleteCompetitorLink, insertCompetitorLink, selectCompetitors } from ".
 import { runInTransaction } from "../../Database/Database";
 import { UserError } from "../../Model/Errors";
 import type { StoreApp } from "../../Model/StoreApp";
-import { MAX_COMPETITORS } from "../../Model/TrackedApp";
+import { MAX_COMPETITORS, type Competitor } from "../../Model/TrackedApp";
 import type { AppContext } from "../AppContext";
 import { applyTrackingChange } from "./applyTrackingChange";
 import { requireTrackedApp } from "./TrackedApps";
+
+/** The lowest position that none of `competitors` has. Throws a `UserError` when all are taken. */
+export const requireFreePosition = (competitors: readonly Competitor[]): number => {
+  const usedPositions = competitors.map(({ position }) => position);
+  const position = range(1, MAX_COMPETITORS + 1).find((candidate) => !usedPositions.includes(candidate));
+  if (position === undefined) {
+    throw new UserError(`The limit is ${MAX_COMPETITORS} competitors. Remove one to add another.`);
+  }
+  return position;
+};
 
 /**
  * Links `competitor` at once, with the history that the stored chart versions give, and resolves when its first
@@ -20,11 +30,7 @@ export const addCompetitor = async (context: AppContext, ownerAppId: string, com
   const competitors = selectCompetitors(database, ownerAppId);
   if (competitors.some(({ id }) => id === competitor.id)) return;
 
-  const usedPositions = competitors.map(({ position }) => position);
-  const position = range(1, MAX_COMPETITORS + 1).find((candidate) => !usedPositions.includes(candidate));
-  if (position === undefined) {
-    throw new UserError(`The limit is ${MAX_COMPETITORS} competitors. Remove one to add another.`);
-  }
+  const position = requireFreePosition(competitors);
   await applyTrackingChange(context, competitor.id, () => {
     insertApp(database, competitor, clock.getNow());
     insertCompetitorLink(database, ownerAppId, competitor.id, position);
