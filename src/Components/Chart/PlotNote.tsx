@@ -14,7 +14,7 @@ export const PlotNote = ({ plot, scale }: { plot: RankPlot; scale: PlotScale }) 
 
   const [title, message] = isNeverRanked
     ? [`Not in the top ${first.depth}`, "Apple publishes no rank below that."]
-    : ["History starts here", "The line grows as the chart changes."];
+    : ["One rank in this range", "The line grows as the chart changes."];
   const alignment = scale.getY(first.rank) < scale.height / 2 ? "flex-end" : "flex-start";
   return (
     <View style={[styles.frame, { justifyContent: isNeverRanked ? "center" : alignment }]}>

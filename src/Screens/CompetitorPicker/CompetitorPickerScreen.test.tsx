@@ -73,6 +73,19 @@ test("a suggestion that is no longer sold is refused with the reason", async () 
   expect(screen.getByText("This app is no longer on the App Store.")).toBeOnTheScreen();
 });
 
+test("a fifth suggestion is refused without a request", async () => {
+  const { fakes, addRankedCompetitor, openHistory } = await createHistoryScenario([8]);
+  for (const name of ["RadarLoop", "Sundial", "Gust", "Drizzle"]) await addRankedCompetitor(name, [null]);
+  await openHistory();
+  await press("Add or remove");
+  fakes.fakeAppStore.requests.length = 0;
+
+  await press(/^Add Filler 7,/);
+
+  expect(screen.getByText(/^The limit is 4 competitors/)).toBeOnTheScreen();
+  expect(fakes.fakeAppStore.requests).toEqual([]);
+});
+
 test("a competitor is removed after a confirmation", async () => {
   await renderPicker();
   await addNeighbor();

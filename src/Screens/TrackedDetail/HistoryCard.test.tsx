@@ -77,7 +77,7 @@ describe("drawing", () => {
     await renderHistory([8]);
 
     expect(screen.getByTestId("rank-dot")).toBeVisible();
-    expect(screen.getByText("History starts here")).toBeVisible();
+    expect(screen.getByText("One rank in this range")).toBeVisible();
   });
 
   test("an app that never ranked says so", async () => {
