@@ -36,7 +36,7 @@ export const resolveChartId = (
   return findBestSeries(pickSeries(states, candidates))?.chartId ?? candidates[0] ?? chartIds[0] ?? null;
 };
 
-export type CountryRank = { country: CountryCode; position: ChartPosition | null };
+type CountryRank = { country: CountryCode; position: ChartPosition | null };
 
 /** The latest rank in the feed of `chartId` for each of `countries`, best first. `position` is null until it loads. */
 export const listCountryRanks = (

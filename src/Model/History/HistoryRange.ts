@@ -13,7 +13,7 @@ export const DEFAULT_RANGE_DAY_COUNT: RangeDayCount = 30;
 /** The first midnight of the `dayCount` calendar days that end with the day of `now`. */
 export const getRangeStart = (dayCount: RangeDayCount, now: number): number => +subDays(startOfDay(now), dayCount - 1);
 
-export type HistoryStats = {
+type HistoryStats = {
   first: Snapshot;
   latest: Snapshot;
   best: Snapshot;

@@ -6,7 +6,7 @@ import type { Snapshot } from "../Snapshot";
 import type { RankLine } from "./RankLine";
 import { MAX_SNAPSHOT_INTERVAL_MS } from "./Segments";
 
-export type SelectedSnapshot = {
+type SelectedSnapshot = {
   snapshot: Snapshot;
   /** Since the snapshot before it, or null at the start of the line and after a gap. */
   change: RankChange | null;
