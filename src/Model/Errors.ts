@@ -1,4 +1,4 @@
-export type AppStoreErrorKind =
+type AppStoreErrorKind =
   | "offline"
   | "timeout"
   /** HTTP 403 or 429. */

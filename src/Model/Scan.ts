@@ -66,7 +66,7 @@ export const findCategoryCell = (scan: CountryScan, categoryId: number, listCoun
   return rankedCell ?? (cells.length >= listCount ? (minBy(cells, getEffectiveRank) ?? null) : null);
 };
 
-export const findBestRank = ({ cells, country, scannedAt }: CountryScan): CountryRank | null => {
+const findBestRank = ({ cells, country, scannedAt }: CountryScan): CountryRank | null => {
   const cell = minBy(cells, "rank");
   return cell && cell.rank !== null ? { ...cell, rank: cell.rank, country, scannedAt } : null;
 };

@@ -5,7 +5,7 @@ import { appIdSchema } from "./StoreApp";
 export const MAX_QUERY_LENGTH = 500;
 const MAX_RECENT_SEARCHES = 8;
 
-export type SearchQuery =
+type SearchQuery =
   | { kind: "term"; term: string }
   /** `country` is the storefront that a pasted URL names. */
   | { kind: "id"; appId: string; country: CountryCode | null }

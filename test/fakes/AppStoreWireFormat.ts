@@ -33,7 +33,7 @@ const serializeDeviceSupport = ({ platforms }: CatalogApp) => {
   };
 };
 
-export const formatCatalogPrice = (price: number): string => (price === 0 ? "Free" : `$${price.toFixed(2)}`);
+const formatCatalogPrice = (price: number): string => (price === 0 ? "Free" : `$${price.toFixed(2)}`);
 
 const serializeResult = (app: CatalogApp) => ({
   wrapperType: "software",

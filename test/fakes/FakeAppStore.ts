@@ -63,7 +63,7 @@ const lookUpCatalog = (apps: CatalogApp[], parameters: URLSearchParams): Catalog
   return apps.filter((app) => ids.has(app.id) || app.bundleId === parameters.get("bundleId"));
 };
 
-export type FakeAppStore = FakeServer & {
+type FakeAppStore = FakeServer & {
   /** Every request received, oldest first. */
   requests: StoreRequest[];
   /** The most entries that a chart response has. */

@@ -35,8 +35,6 @@ export const createChartId = (overrides: Partial<ChartId> = {}): ChartId => ({
   ...overrides,
 });
 
-export type ScriptedCatalog = ReturnType<typeof createScriptedCatalog>;
-
 /** A catalogue that a test fills. Every chart is full of filler apps until the test places its own. */
 export const createScriptedCatalog = () => {
   const listings: { app: CatalogApp; countries?: CountryCode[] }[] = [];

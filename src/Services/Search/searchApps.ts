@@ -6,7 +6,7 @@ import type { AppListing } from "../../Model/StoreApp";
 import type { AppContext } from "../AppContext";
 import { findListing, lookUpWithFallback, saveListings } from "./Listings";
 
-export type SearchRequest = { text: string; platform: StorePlatform; country: CountryCode };
+type SearchRequest = { text: string; platform: StorePlatform; country: CountryCode };
 
 /** Bare digits shorter than this are a name, such as "2048"; real App Store ids have nine or more. */
 const MIN_BARE_ID_LENGTH = 6;
