@@ -1,11 +1,10 @@
-import { AccessibilityInfo } from "react-native";
-import { useToast } from "react-native-toast-notifications";
+import { createContext, use } from "react";
 
-export const useShowToast = (): ((message: string) => void) => {
-  const toast = useToast();
-  return (message) => {
-    toast.hideAll();
-    toast.show(message);
-    AccessibilityInfo.announceForAccessibility(message);
-  };
-};
+type ShowToast = (message: string) => void;
+
+export const ShowToastContext = createContext<ShowToast>((message) => {
+  throw new Error(`Toast "${message}" was shown outside a ToastHost`);
+});
+
+/** A new toast replaces the one that is showing. */
+export const useShowToast = (): ShowToast => use(ShowToastContext);

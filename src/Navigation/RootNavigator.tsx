@@ -1,6 +1,5 @@
 import { NavigationContainer, type Theme as NavigationTheme } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { ToastHost } from "../Components/ToastHost";
 import { AlertsScreen } from "../Screens/Alerts/AlertsScreen";
 import { AppDetailScreen } from "../Screens/AppDetail/AppDetailScreen";
 import { BackupScreen } from "../Screens/Backup/BackupScreen";
@@ -15,6 +14,7 @@ import { useTheme } from "../Theme/ThemeContext";
 import { FONT_FAMILIES } from "../Theme/Typography";
 import { useDeepLinks } from "./linking";
 import type { RootRoutes } from "./Routes";
+import { ToastHost } from "./ToastHost";
 import { TabNavigator } from "./TabNavigator";
 
 const Stack = createNativeStackNavigator<RootRoutes>();

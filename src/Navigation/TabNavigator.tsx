@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "../Components/Icon";
-import { ToastHost } from "../Components/ToastHost";
 import { ChartsScreen } from "../Screens/Charts/ChartsScreen";
 import { SalesScreen } from "../Screens/Sales/SalesScreen";
 import { SearchScreen } from "../Screens/Search/SearchScreen";
@@ -12,6 +11,7 @@ import { PILL_RADIUS } from "../Theme/Layout";
 import { useTheme } from "../Theme/ThemeContext";
 import { FONT_FAMILIES } from "../Theme/Typography";
 import type { TabRoutes } from "./Routes";
+import { ToastHost } from "./ToastHost";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

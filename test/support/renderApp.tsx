@@ -2,8 +2,11 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Picker } from "@react-native-picker/picker";
 import { App } from "../../src/App";
 
-/** Runs `durationMs` of fake timers and the renders that they cause. */
-export const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+/** Runs `durationMs` of fake timers. React renders when an `act` ends, so a second half runs the timers of that render. */
+export const advanceTime = async (durationMs: number) => {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs / 2));
+  await act(() => jest.advanceTimersByTimeAsync(durationMs / 2));
+};
 
 /** Mounts the real app on `fakes` from `createTestContext`, so the test's context is the app's context. */
 export const renderApp = async (fakes) => {
