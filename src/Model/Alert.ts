@@ -13,6 +13,9 @@ export type AlertKind = (typeof ALERT_KINDS)[number];
 /** One kind fires at most once in this time for one app and country. */
 export const ALERT_COOLDOWN_MS = DAY_MS;
 
+/** An older previous snapshot is only a baseline, because the move may have happened at any time since. */
+export const MAX_ALERT_INTERVAL_MS = 7 * DAY_MS;
+
 /** "pending" is committed but not yet posted; "suppressed" could not be posted, so the app shows it as a banner. */
 export type AlertDelivery = "pending" | "posted" | "suppressed";
 

@@ -1,5 +1,7 @@
 import { formatCount } from "./Format";
-import { formatDuration } from "./Time";
+import { formatDuration, MINUTE_MS } from "./Time";
+
+export const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
 export type RefreshProgress = { startedAt: number; chartCount: number; settledCount: number };
 

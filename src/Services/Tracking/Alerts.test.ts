@@ -56,6 +56,17 @@ test("tracking an app that is already #8 fires none", async () => {
   expect(listAlertKinds()).toEqual([]);
 });
 
+test.each([
+  [6, ["jump", "top10", "top50"]],
+  [8, []],
+])("a move from #90 to #5 after %i days without a refresh fires %j", async (dayCount, expectedKinds) => {
+  const { moveTo, listAlertKinds } = await createTrackingScenario(90);
+
+  await moveTo(5, dayCount * DAY_MS);
+
+  expect(listAlertKinds()).toEqual(expectedKinds);
+});
+
 test("#99 leaving a 100-deep chart is no jump", async () => {
   const { moveTo, listRanks, listAlertKinds } = await createTrackingScenario(99);
 

@@ -1,9 +1,18 @@
 import { createStore } from "zustand/vanilla";
 import type { RefreshProgress, RefreshResult } from "../../Model/Refresh";
 
+/**
+ * "manual" and "background" fetch every chart older than five minutes, since the user or the system chose the time.
+ * "automatic" fetches the charts older than the refresh interval in the settings.
+ */
+export type RefreshTrigger = "manual" | "background" | "automatic";
+
+/** `trigger` changes when a call with a shorter maximum age joins an automatic run. */
+export type RefreshRun = { trigger: RefreshTrigger; readonly abortController: AbortController };
+
 type RefreshState = {
   /** The refresh in progress, which later calls join. */
-  activeRun: { result: Promise<RefreshResult>; abortController: AbortController } | null;
+  activeRun: { run: RefreshRun; result: Promise<RefreshResult> } | null;
   /** Set while the active run fetches charts. */
   progress: RefreshProgress | null;
   /** The last run that made requests or threw. `error` is set when `result` is null. */

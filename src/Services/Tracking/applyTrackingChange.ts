@@ -24,7 +24,8 @@ const backfillHistory = (database: Database, { chartId, appIds }: ChartTarget): 
 const takeBaseline = async (context: AppContext, { chartId, appIds }: ChartTarget): Promise<void> => {
   try {
     const chart = await getChart(context, chartId, { priority: "interactive", keepsVersions: true });
-    recordChart(context, chart, appIds, { firesAlerts: false });
+    recordChart(context.database, chart, appIds, { firesAlerts: false });
+    context.dataChanges.notify("tracking");
   } catch (error) {
     // The series stays due, so the next refresh fetches its chart first.
     if (!(error instanceof AppStoreError)) throw error;

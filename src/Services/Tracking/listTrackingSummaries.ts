@@ -23,7 +23,7 @@ const summarizeRanks = (app: TrackedApp, allStates: SeriesState[], platform: Sto
 
 /**
  * The apps tracked on `platform` with their best rank there, or all apps and platforms for null.
- * Runs three statements whatever the number of apps, since it repeats after every chart of a refresh.
+ * Runs three statements whatever the number of apps, since it repeats every second of a refresh.
  */
 export const listTrackingSummaries = ({ database }: AppContext, platform: StorePlatform | null): TrackingSummary[] => {
   const apps = selectTrackedApps(database).filter(

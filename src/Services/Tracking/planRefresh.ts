@@ -1,18 +1,22 @@
 import min from "lodash/min";
 import sortBy from "lodash/sortBy";
 import { selectRefreshTimes } from "../../Database/Series";
+import { MIN_REFRESH_INTERVAL_MS } from "../../Model/Refresh";
+import { HOUR_MS } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 import { getChartTargets, type ChartTarget } from "./ChartTargets";
+import type { RefreshTrigger } from "./RefreshStore";
 
 type RefreshPlan = {
-  /** Stalest first, so that a run which the system cuts short starves no chart. */
+  /** Stalest first, so that the charts that an interrupted run missed come first in the next. */
   dueTargets: ChartTarget[];
   /** When the first chart becomes due, or null when no chart is tracked. */
   nextRefreshAt: number | null;
 };
 
-/** A chart is due when one of its series has not been refreshed for `maxAgeMs`. */
-export const planRefresh = ({ database, clock }: AppContext, maxAgeMs: number): RefreshPlan => {
+/** A chart is due when one of its series is older than the maximum age for `trigger`. */
+export const planRefresh = ({ database, clock, settings }: AppContext, trigger: RefreshTrigger): RefreshPlan => {
+  const maxAgeMs = trigger === "automatic" ? settings.getState().refreshHours * HOUR_MS : MIN_REFRESH_INTERVAL_MS;
   const now = clock.getNow();
   const refreshTimes = selectRefreshTimes(database);
   const getRefreshTime = (appId: string, chartKey: string): number => {

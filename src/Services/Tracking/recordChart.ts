@@ -5,17 +5,16 @@ import { runInTransaction, type Database } from "../../Database/Database";
 import { updateSeriesRefreshTime } from "../../Database/Series";
 import { insertSnapshots, selectLatestSnapshot } from "../../Database/Snapshots";
 import { selectTrackedApp } from "../../Database/TrackedApps";
-import { detectAlertKinds, type AlertEvent } from "../../Model/Alert";
+import { detectAlertKinds, MAX_ALERT_INTERVAL_MS, type AlertEvent } from "../../Model/Alert";
 import { getChartAppIds, getChartKey, type Chart } from "../../Model/Chart";
 import { findPosition } from "../../Model/Rank";
 import { isSnapshotDue, type SeriesId, type Snapshot } from "../../Model/Snapshot";
 import { listTrackedChartIds } from "../../Model/TrackedApp";
-import type { AppContext } from "../AppContext";
 
 /** Stores the events that the move from `previous` to `current` fires, as pending and unread. */
 export const recordAlerts = (database: Database, seriesId: SeriesId, previous: Snapshot, current: Snapshot): void => {
   const app = selectTrackedApp(database, seriesId.appId);
-  if (!app) return;
+  if (!app || current.takenAt - previous.takenAt > MAX_ALERT_INTERVAL_MS) return;
   const kinds = detectAlertKinds(app, previous, current);
   // A tracked app can also be a competitor, and fires no alerts in charts that only its owner tracks.
   if (kinds.length === 0 || !listTrackedChartIds(app).map(getChartKey).includes(getChartKey(seriesId.chartId))) return;
@@ -45,10 +44,10 @@ const isUnconfirmedEmpty = (database: Database, chart: Chart): boolean =>
 
 /**
  * Commits the snapshots and alerts that `chart` gives for `appIds` in one transaction. Recording the same fetch twice
- * changes nothing, and an app that was deleted while the chart loaded is skipped.
+ * changes nothing, and an app that was deleted while the chart loaded is skipped. The caller notifies "tracking".
  */
 export const recordChart = (
-  { database, dataChanges }: AppContext,
+  database: Database,
   chart: Chart,
   appIds: Iterable<string>,
   { firesAlerts }: { firesAlerts: boolean },
@@ -68,5 +67,4 @@ export const recordChart = (
       updateSeriesRefreshTime(database, seriesId, chart.fetchedAt);
     }
   });
-  dataChanges.notify("tracking");
 };

@@ -54,6 +54,29 @@ describe("requests", () => {
     expect(fakes.fakeAppStore.countChartRequests()).toBe(20);
   });
 
+  test("a manual call during an automatic refresh also fetches the charts that were not due for it", async () => {
+    const { catalog, context, fakes } = await createTrackingScenario(14);
+    fakes.clock.advance(2 * HOUR_MS);
+    await trackCatalogApp(context, catalog.addApp(), { countries: ["JP"] });
+    fakes.clock.advance(2 * HOUR_MS);
+    void refreshIfDue(context);
+    await jest.advanceTimersByTimeAsync(100);
+
+    const result = await runUntilSettled(refreshTrackedApps(context, { trigger: "manual" }));
+
+    expect(result).toEqual({ kind: "finished", chartCount: 4, skippedCount: 0 });
+  });
+
+  test("ten charts in two seconds notify the screens three times", async () => {
+    const { context, refreshAfter } = await createTrackingScenario(14, { countries: FIVE_COUNTRIES });
+    const topics: string[] = [];
+    context.dataChanges.subscribe((topic) => topics.push(topic));
+
+    await refreshAfter();
+
+    expect(topics.filter((topic) => topic === "tracking")).toHaveLength(3);
+  });
+
   test("the stalest chart is fetched first", async () => {
     const { fakes, refreshAfter } = await createTrackingScenario(14, { countries: ["US", "JP"] });
     fakes.fakeAppStore.getFault = ({ chartId }) => (chartId?.country === "JP" ? "serverError" : null);

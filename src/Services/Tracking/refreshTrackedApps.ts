@@ -1,93 +1,38 @@
-import pMap from "p-map";
-import { AppStoreError } from "../../Model/Errors";
-import type { RefreshResult } from "../../Model/Refresh";
-import { HOUR_MS, isWithinAge, MINUTE_MS } from "../../Model/Time";
+import { MIN_REFRESH_INTERVAL_MS, type RefreshResult } from "../../Model/Refresh";
+import { DAY_MS, isWithinAge } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
-import { getChart } from "../Charts/getChart";
 import { pruneCache } from "../Charts/pruneCache";
 import { deliverPendingAlerts } from "./Alerts";
-import type { ChartTarget } from "./ChartTargets";
+import { fetchDueCharts } from "./fetchDueCharts";
 import { planRefresh } from "./planRefresh";
 import { pruneHistory } from "./pruneHistory";
-import { recordChart } from "./recordChart";
+import type { RefreshRun, RefreshTrigger } from "./RefreshStore";
 import { updateAppDetails } from "./updateAppDetails";
 
-export const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
-/** Equal to the request queue's limit. Bounds the number of stored charts that are in memory at once. */
-const CHART_CONCURRENCY = 5;
-
-/**
- * "manual" and "background" fetch every chart older than five minutes, since the user or the system chose the time.
- * "automatic" fetches the charts older than the refresh interval in the settings.
- */
-type RefreshTrigger = "manual" | "background" | "automatic";
-
-const getMaxAgeMs = ({ settings }: AppContext, trigger: RefreshTrigger): number =>
-  trigger === "automatic" ? settings.getState().refreshHours * HOUR_MS : MIN_REFRESH_INTERVAL_MS;
-
-const fetchCharts = async (
-  context: AppContext,
-  targets: ChartTarget[],
-  abortController: AbortController,
-): Promise<RefreshResult> => {
-  const { refreshStore, requestQueue, networkMonitor, clock } = context;
-  const { signal } = abortController;
-  const progress = { startedAt: clock.getNow(), chartCount: targets.length, settledCount: 0 };
-  const storageErrors: unknown[] = [];
-  let recordedCount = 0;
-  let isRefused = false;
-
-  const refreshTarget = async ({ chartId, appIds }: ChartTarget) => {
-    if (signal.aborted) return;
-    try {
-      const options = { priority: "refresh", signal, keepsVersions: true, maxAgeMs: MIN_REFRESH_INTERVAL_MS } as const;
-      recordChart(context, await getChart(context, chartId, options), appIds, { firesAlerts: true });
-      recordedCount += 1;
-    } catch (error) {
-      if (!(error instanceof AppStoreError)) storageErrors.push(error);
-      isRefused ||= requestQueue.isPersistentlyRefused();
-      if (isRefused || storageErrors.length > 0 || !networkMonitor.isOnline()) abortController.abort();
-    }
-    progress.settledCount += 1;
-    refreshStore.setState({ progress: { ...progress } });
-  };
-
-  refreshStore.setState({ progress: { ...progress } });
-  await pMap(targets, refreshTarget, { concurrency: CHART_CONCURRENCY });
-  if (storageErrors.length > 0) throw storageErrors[0];
-  const counts = { chartCount: targets.length, skippedCount: targets.length - recordedCount };
-  if (isRefused) return { kind: "refused", ...counts };
-  return { kind: signal.aborted ? "stopped" : "finished", ...counts };
-};
-
-const refreshDueCharts = async (
-  context: AppContext,
-  trigger: RefreshTrigger,
-  abortController: AbortController,
-): Promise<RefreshResult> => {
+const refreshDueCharts = async (context: AppContext, run: RefreshRun): Promise<RefreshResult> => {
   const { refreshStore, networkMonitor, clock } = context;
   if (!networkMonitor.isOnline()) return { kind: "offline" };
 
   // First, because a new price or category changes which charts an app is in.
-  await updateAppDetails(context, abortController.signal);
-  const { dueTargets, nextRefreshAt } = planRefresh(context, getMaxAgeMs(context, trigger));
+  await updateAppDetails(context, DAY_MS, run.abortController.signal);
+  const { dueTargets, nextRefreshAt } = planRefresh(context, run.trigger);
   if (dueTargets.length === 0) {
     // Nothing is left to retry, so the last failure no longer applies.
     refreshStore.setState({ lastAttempt: null });
     return { kind: "upToDate", nextRefreshAt };
   }
 
-  const result = await fetchCharts(context, dueTargets, abortController);
+  const result = await fetchDueCharts(context, run);
   pruneHistory(context);
   pruneCache(context);
   refreshStore.setState({ lastAttempt: { endedAt: clock.getNow(), result, error: null } });
   return result;
 };
 
-const runRefresh = async (context: AppContext, trigger: RefreshTrigger, abortController: AbortController) => {
+const runRefresh = async (context: AppContext, run: RefreshRun) => {
   const { refreshStore, clock } = context;
   try {
-    return await refreshDueCharts(context, trigger, abortController).finally(() => deliverPendingAlerts(context));
+    return await refreshDueCharts(context, run).finally(() => deliverPendingAlerts(context));
   } catch (error) {
     refreshStore.setState({ lastAttempt: { endedAt: clock.getNow(), result: null, error } });
     throw error;
@@ -98,24 +43,26 @@ const runRefresh = async (context: AppContext, trigger: RefreshTrigger, abortCon
 
 /** The charts fetched so far stay committed, and their alerts are posted. */
 export const stopRefresh = ({ refreshStore }: AppContext): void =>
-  refreshStore.getState().activeRun?.abortController.abort();
+  refreshStore.getState().activeRun?.run.abortController.abort();
 
 /**
  * Fetches each due chart once for all apps, commits chart by chart, and posts the alerts. A call during a refresh
- * joins it. App Store failures are counted in the result; only a storage failure, such as a full disk, rejects.
+ * joins it and adds the charts that are due for `trigger`. App Store failures are counted in the result; only a
+ * storage failure, such as a full disk, rejects.
  */
 export const refreshTrackedApps = (
   context: AppContext,
   { trigger, signal }: { trigger: RefreshTrigger; signal?: AbortSignal },
 ): Promise<RefreshResult> => {
   const { activeRun } = context.refreshStore.getState();
-  const abortController = activeRun?.abortController ?? new AbortController();
-  const abortRun = () => abortController.abort();
+  const run = activeRun?.run ?? { trigger, abortController: new AbortController() };
+  if (run.trigger === "automatic") run.trigger = trigger;
+  const abortRun = () => run.abortController.abort();
   if (signal?.aborted) abortRun();
   signal?.addEventListener("abort", abortRun);
 
-  const result = activeRun?.result ?? runRefresh(context, trigger, abortController);
-  context.refreshStore.setState({ activeRun: { result, abortController } });
+  const result = activeRun?.result ?? runRefresh(context, run);
+  context.refreshStore.setState({ activeRun: { run, result } });
   return result.finally(() => signal?.removeEventListener("abort", abortRun));
 };
 
@@ -126,7 +73,7 @@ export const refreshIfDue = async (context: AppContext): Promise<void> => {
   // Without this delay, a chart that keeps failing would be requested on every call.
   const isRetryDelayed = lastAttempt && isWithinAge(lastAttempt.endedAt, clock.getNow(), MIN_REFRESH_INTERVAL_MS);
   if (activeRun || loadingAppIds.length > 0 || isRetryDelayed) return;
-  if (planRefresh(context, getMaxAgeMs(context, "automatic")).dueTargets.length > 0) {
+  if (planRefresh(context, "automatic").dueTargets.length > 0) {
     await refreshTrackedApps(context, { trigger: "automatic" });
   } else {
     await deliverPendingAlerts(context);

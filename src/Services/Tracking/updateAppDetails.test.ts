@@ -43,6 +43,47 @@ test("an app that became paid is read from the paid chart in the same refresh, w
   expect(listAlertKinds()).toEqual([]);
 });
 
+describe("an app that becomes paid between two daily lookups", () => {
+  const refreshAfterPriceChange = async () => {
+    const scenario = await createTrackingScenario(14);
+    scenario.app.price = 1.99;
+    scenario.catalog.setRank(scenario.app, 3, { list: "paid" });
+    await scenario.moveTo(null);
+    return scenario;
+  };
+
+  test("fires no alert for leaving the free chart", async () => {
+    const { listAlertKinds } = await refreshAfterPriceChange();
+
+    expect(listAlertKinds()).toEqual([]);
+  });
+
+  test("is read from the paid chart in the same refresh", async () => {
+    const { app, listRanks } = await refreshAfterPriceChange();
+
+    expect(listRanks(app.id, { list: "paid" })).toEqual([3]);
+  });
+});
+
+test("an app that leaves a chart at an unchanged price fires a jump alert", async () => {
+  const { moveTo, listNotificationTitles } = await createTrackingScenario(14);
+
+  await moveTo(null);
+
+  expect(listNotificationTitles()).toEqual(["Nimbus Weather left the chart"]);
+});
+
+test("exits from several charts in one refresh share one lookup", async () => {
+  const { app, catalog, fakes, moveTo, refreshAfter } = await createTrackingScenario(14, { countries: ["US", "JP"] });
+  catalog.setRank(app, 20, { country: "JP" });
+  await refreshAfter();
+  catalog.setRank(app, null, { country: "JP" });
+
+  await moveTo(null);
+
+  expect(listLookups(fakes)).toHaveLength(1);
+});
+
 test("a missing price keeps the last one", async () => {
   const { app, context, refreshAfter } = await createTrackingScenario(14);
   Object.assign(app, { name: "Nimbus", price: null });

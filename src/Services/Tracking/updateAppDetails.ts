@@ -6,7 +6,7 @@ import { detectAppChanges } from "../../Model/AppChange";
 import type { CountryCode } from "../../Model/Country";
 import { AppStoreError } from "../../Model/Errors";
 import type { StoreApp } from "../../Model/StoreApp";
-import { DAY_MS, isWithinAge } from "../../Model/Time";
+import { isWithinAge } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 
 const saveDetails = ({ database, clock, dataChanges }: AppContext, appIds: string[], listings: StoreApp[]): void => {
@@ -37,13 +37,13 @@ const updateStorefront = async (context: AppContext, country: CountryCode, appId
 };
 
 /**
- * Updates name, icon, price, category and version once a day, and records version and price changes.
- * Each app is looked up in the storefront that its details came from, in one batch per storefront.
+ * Updates name, icon, price, category and version where they are older than `maxAgeMs`, and records version and price
+ * changes. Each app is looked up in the storefront that its details came from, in one batch per storefront.
  */
-export const updateAppDetails = async (context: AppContext, signal: AbortSignal): Promise<void> => {
+export const updateAppDetails = async (context: AppContext, maxAgeMs: number, signal: AbortSignal): Promise<void> => {
   const now = context.clock.getNow();
   const dueBatches = Object.entries(groupBy(selectApps(context.database), ({ app }) => app.country)).filter(
-    ([, rows]) => rows.some(({ updatedAt }) => !isWithinAge(updatedAt, now, DAY_MS)),
+    ([, rows]) => rows.some(({ updatedAt }) => !isWithinAge(updatedAt, now, maxAgeMs)),
   );
   await Promise.all(
     dueBatches.map(([country, rows]) =>

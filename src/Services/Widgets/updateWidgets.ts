@@ -3,7 +3,7 @@ import { SECOND_MS } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
 import { getWidgetSnapshot } from "./getWidgetSnapshot";
 
-/** A refresh reports a change after every chart. */
+/** A refresh reports a change every second. */
 const MIN_UPDATE_INTERVAL_MS = 2 * SECOND_MS;
 
 export const updateWidgets = async (context: AppContext): Promise<void> => {
