@@ -31,6 +31,9 @@ test.each([
   [{ supportedDevices: ["iPadAir-iPadAir"] }, ["ipad"]],
   [{ supportedDevices: ["iPhone15-iPhone15", "MacDesktop-MacDesktop"] }, ["iphone", "mac"]],
   [{ kind: "mac-software" }, ["mac"]],
+  [{ features: ["iosUniversal"] }, ["iphone", "ipad"]],
+  [{ supportedDevices: ["Watch6-Watch6"] }, ["iphone", "ipad"]],
+  [{}, ["iphone", "ipad"]],
 ])("classifies %j as %j", (overrides, expectedPlatforms) => {
   expect(parseResult(overrides).platforms).toEqual(expectedPlatforms);
 });

@@ -59,8 +59,10 @@ type SoftwareResult = z.infer<typeof softwareSchema>;
 
 const classifyPlatforms = ({ kind, features, supportedDevices }: SoftwareResult): StorePlatform[] => {
   const listsDevice = (prefix: string) => supportedDevices.some((device) => device.startsWith(prefix));
+  // A device list that is missing, or names only devices such as Apple Watch, rules out neither iOS chart.
+  if (kind !== "mac-software" && !["iPhone", "iPad", "MacDesktop"].some(listsDevice)) return ["iphone", "ipad"];
   const isSupported: Record<StorePlatform, boolean> = {
-    iphone: kind === "software" && listsDevice("iPhone"),
+    iphone: listsDevice("iPhone"),
     // iPhone-only apps list iPads too, because they run there in compatibility mode.
     ipad: features.includes("iosUniversal") || (listsDevice("iPad") && !listsDevice("iPhone")),
     mac: kind === "mac-software" || supportedDevices.includes("MacDesktop-MacDesktop"),
