@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, View, type ScrollViewProps } from "react-native";
+import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { Banner } from "../../Components/Banner";
 import { EmptyState } from "../../Components/EmptyState";
 import { ListCell } from "../../Components/List";
@@ -25,6 +26,9 @@ type KeywordListProps = {
   children: ReactNode;
 };
 
+/** Keeps the subtitle field and the hint under it above the keyboard. */
+const KeyboardAwareScroller = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} bottomOffset={56} />;
+
 export const KeywordList = (props: KeywordListProps) => {
   const { listing, keywords, isTracked, selection, onChangeSelection, onAddCompetitor, children } = props;
   const gap = useCompetitorKeywords(listing.id, listing.country);
@@ -48,6 +52,7 @@ export const KeywordList = (props: KeywordListProps) => {
     <PageList
       data={rows}
       keyExtractor={({ text }) => text}
+      renderScrollComponent={KeyboardAwareScroller}
       ListHeaderComponent={header}
       ListEmptyComponent={
         showsGap ? <EmptyGap gap={gap} onAddCompetitor={onAddCompetitor} /> : <NoKeywords filter={selection} />

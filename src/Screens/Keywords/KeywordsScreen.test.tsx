@@ -89,6 +89,14 @@ describe("the subtitle", () => {
     expect(listRows()).toContain("alerts, 1 time, in Subtitle");
   });
 
+  test("says so when the clipboard has no text", async () => {
+    await openKeywords();
+
+    await press("Paste subtitle");
+
+    expect(screen.getByText("There is no text to paste. Copy the subtitle first.")).toBeOnTheScreen();
+  });
+
   test("shows its length, as the title does", async () => {
     await openKeywords();
 

@@ -3,6 +3,7 @@ import { AppText } from "../../Components/AppText";
 import { TextField } from "../../Components/TextField";
 import { Touchable } from "../../Components/Touchable";
 import { useServiceMutation } from "../../Hooks/useServiceMutation";
+import { useShowToast } from "../../Hooks/useShowToast";
 import { useSaveSubtitle } from "../../Hooks/useSubtitles";
 import { getCountryName, type CountryCode } from "../../Model/Country";
 import { findSubtitleError, normalizeSubtitle } from "../../Model/Subtitle";
@@ -15,6 +16,7 @@ export const SubtitleField = ({ appId, country, savedText }: SubtitleFieldProps)
   const [text, setText] = useState(savedText);
   const { mutate: saveSubtitle, isError: hasSaveFailed } = useSaveSubtitle();
   const { mutate: readClipboard } = useServiceMutation(({ clipboard }) => clipboard.getText());
+  const showToast = useShowToast();
   const normalizedText = normalizeSubtitle(text);
   const isEmpty = normalizedText === "";
 
@@ -23,11 +25,18 @@ export const SubtitleField = ({ appId, country, savedText }: SubtitleFieldProps)
     if (findSubtitleError(newText) === undefined) saveSubtitle({ appId, country, text: newText });
   };
 
-  const pasteText = () =>
-    readClipboard(undefined, { onSuccess: (clipboardText) => changeText(normalizeSubtitle(clipboardText)) });
+  const applyClipboardText = (clipboardText: string) => {
+    const pastedText = normalizeSubtitle(clipboardText);
+    if (pastedText === "") showToast("There is no text to paste. Copy the subtitle first.");
+    else changeText(pastedText);
+  };
 
   const pasteButton = (
-    <Touchable aria-label="Paste subtitle" hitSlop={12} onPress={pasteText}>
+    <Touchable
+      aria-label="Paste subtitle"
+      hitSlop={12}
+      onPress={() => readClipboard(undefined, { onSuccess: applyClipboardText })}
+    >
       <AppText variant="label" color="primary">
         Paste
       </AppText>
