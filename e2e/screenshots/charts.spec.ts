@@ -36,6 +36,14 @@ test("charts, refused and then waiting", async ({ preview }) => {
   await preview.capture("charts-throttled");
 });
 
+test("charts, a long category name", { tag: "@main" }, async ({ page, preview }) => {
+  await preview.open("fresh");
+  await preview.openTab("Charts");
+  await page.getByRole("combobox", { name: "Category" }).selectOption({ label: "Magazines & Newspapers" });
+  await preview.getByText("No earlier day to compare").waitFor();
+  await preview.capture("charts-long-category");
+});
+
 test("charts, Mac paid after a category that Mac lacks", async ({ page, preview }) => {
   await preview.open("fresh");
   await preview.openTab("Charts");

@@ -1,4 +1,4 @@
-import { ChipRow } from "../../Components/Chip";
+import { StyleSheet, View } from "react-native";
 import { CountryChip } from "../../Components/CountryChip";
 import { getCategoryOption, getPlatformOption } from "../../Components/Option";
 import { PickerChip } from "../../Components/PickerChip";
@@ -24,7 +24,7 @@ export const ChartPickers = ({ chartId, onChange }: ChartPickersProps) => {
         value={chartId.list}
         onChange={(list) => onChange({ list })}
       />
-      <ChipRow>
+      <View style={styles.chips}>
         <PickerChip
           label="Platform"
           options={PLATFORM_OPTIONS}
@@ -43,7 +43,11 @@ export const ChartPickers = ({ chartId, onChange }: ChartPickersProps) => {
           value={chartId.categoryId}
           onChange={(categoryId) => onChange({ categoryId })}
         />
-      </ChipRow>
+      </View>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+});
