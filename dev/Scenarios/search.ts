@@ -16,6 +16,7 @@ export const SEARCH_SCENARIOS: Record<string, Scenario> = {
   "search-rate-limited": failRequests(() => "rateLimited"),
   "search-failed": failRequests(() => "serverError"),
   "search-badges-failed": failRequests(({ chartId }) => (chartId?.platform === "ipad" ? "serverError" : null)),
+  "scan-paused": failRequests(({ chartId }) => (chartId?.country === "AU" ? "rateLimited" : null)),
   "scan-skipped": failRequests(({ chartId }) => {
     if (!chartId) return null;
     const isSwedishOverall = chartId.country === "SE" && chartId.categoryId === 36;

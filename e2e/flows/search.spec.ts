@@ -1,8 +1,10 @@
+import { FEATURED_APP_IDS as IDS } from "../../dev/Catalog/FeaturedAppIds";
 import { createFakeAppStore } from "../../test/fakes/FakeAppStore";
 import { createScriptedCatalog } from "../../test/fakes/ScriptedCatalog";
 import { serveOnLoopback } from "../../test/support/serveOnLoopback";
+import { downloadCard } from "../support/keywords";
 import { expect, test } from "../support/preview";
-import { openGlobalResult, waitForScan } from "../support/search";
+import { openGlobalResult, searchFor, waitForScan } from "../support/search";
 
 test("a global search for weather ends in a full rank table", async ({ page, preview }) => {
   await preview.open();
@@ -11,6 +13,40 @@ test("a global search for weather ends in a full rank table", async ({ page, pre
   await waitForScan(page, 40);
 
   await expect(page.getByRole("button", { name: "#3 in Weather, United Kingdom" })).toBeVisible();
+});
+
+test("a paid app that is also on Mac goes from its link to a shared rank", async ({ page, preview }) => {
+  await preview.open("fresh");
+  await preview.press("Mac", "radio");
+  await searchFor(page, `https://apps.apple.com/de/app/darkframe/id${IDS.darkframe}`);
+  await preview.getByText(/^Darkframe/).click();
+
+  await preview.press(/^Track$/);
+  await expect(preview.getByText("Tracking on iPhone.")).toBeVisible();
+  await preview.press("Show iPhone ranks");
+  await preview.getByText("Checked 1 country").waitFor();
+  await preview.press(/^Scan$/);
+  await waitForScan(page, 40);
+  await preview.press("Share best rank");
+
+  expect((await downloadCard(page, preview)).suggestedFilename()).toMatch(/\.png$/);
+});
+
+test("a free game goes from a global search to its ten best countries and its keywords", async ({ page, preview }) => {
+  // 175 countries take three charts each, at five requests a second.
+  test.setTimeout(240_000);
+  await preview.open("fresh");
+  await openGlobalResult(page, preview, "puzzle", "Tilefall Garden");
+  await waitForScan(page, 40);
+
+  await preview.press("Extended scan");
+  await waitForScan(page, 175);
+  await preview.press("Sort by Puzzle Games");
+  await preview.press("Track best 10");
+  await expect(page.getByRole("button", { name: "History", exact: true })).toBeVisible();
+  await preview.press("Keywords");
+
+  await expect(page.getByLabel(/^garden, \d+ times?, in Title/)).toBeVisible();
 });
 
 test("searches and scans over real HTTP through appStoreUrl", async ({ page, preview }) => {

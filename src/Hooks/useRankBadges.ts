@@ -4,8 +4,7 @@ import { useSyncExternalStore } from "react";
 import type { CountryCode } from "../Model/Country";
 import type { StorePlatform } from "../Model/Platform";
 import { getRankBadge, type BadgeCheck, type RankBadge } from "../Model/RankBadge";
-import { getScanLists } from "../Model/Scan";
-import type { StoreApp } from "../Model/StoreApp";
+import { hasDownloadChart, type StoreApp } from "../Model/StoreApp";
 import { MINUTE_MS } from "../Model/Time";
 import { getBestScannedRank, getCategoryRank } from "../Services/Search/BadgeRanks";
 import { useAppContext } from "./useAppContext";
@@ -21,17 +20,22 @@ export type BadgeScope = {
   isActive: boolean;
 };
 
-/** Only mounted rows request charts, so visible rows come first and rows scrolled past are cancelled. */
-export const useRankBadge = (app: StoreApp, platform: StorePlatform, scope: BadgeScope): RankBadge => {
+/** Requests charts only while `isVisible`; scrolling the row out of view cancels the queued requests. */
+export const useRankBadge = (
+  app: StoreApp,
+  platform: StorePlatform,
+  scope: BadgeScope,
+  isVisible: boolean,
+): RankBadge => {
   const context = useAppContext();
   const { isGlobal, isActive } = scope;
   const isSupported = app.platforms.includes(platform);
-  const hasFeed = getScanLists({ app, platform, metric: "downloads" }).length > 0;
+  const hasFeed = hasDownloadChart(app, platform);
   const countries = isSupported && hasFeed ? uniq([app.country, ...(isGlobal ? scope.countries : [])]) : [];
   const includesScans = isGlobal && isActive;
 
   const checks = useQueries({
-    subscribed: isActive,
+    subscribed: isActive && isVisible,
     queries: countries.map((country) => ({
       queryKey: ["badge", app.id, platform, country],
       queryFn: ({ signal }: { signal: AbortSignal }) =>

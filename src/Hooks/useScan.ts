@@ -1,9 +1,8 @@
 import keyBy from "lodash/keyBy";
 import { useEffect, useEffectEvent } from "react";
 import { useStore } from "zustand";
-import { TOP_COUNTRIES } from "../Model/Country";
-import { getScanColumns, getScanKey, getScanLists, type ScanTarget } from "../Model/Scan";
-import { retrySkippedCountries, scanRanks, stopScan, type ScanScope } from "../Services/Scan/scanRanks";
+import { getScanColumns, getScanKey, type InitialScanScope, type ScanTarget } from "../Model/Scan";
+import { retrySkippedCountries, runInitialScan, scanRanks, stopScan, type ScanScope } from "../Services/Scan/scanRanks";
 import { listCountryScans } from "../Services/Scan/ScanResults";
 import { useAppContext } from "./useAppContext";
 import { useServiceMutation } from "./useServiceMutation";
@@ -20,7 +19,7 @@ export const useScanRun = (target: ScanTarget) =>
   useStore(useAppContext().scanStore, (runs) => runs[getScanKey(target)]);
 
 export const useIsScanning = (target: ScanTarget): boolean =>
-  useStore(useAppContext().scanStore, (runs) => runs[getScanKey(target)]?.isRunning ?? false);
+  useStore(useAppContext().scanStore, (runs) => runs[getScanKey(target)]?.status === "running");
 
 export const useScanActions = (target: ScanTarget) => {
   const context = useAppContext();
@@ -31,19 +30,12 @@ export const useScanActions = (target: ScanTarget) => {
   };
 };
 
-/** Whenever the target changes, scans the top countries, or else checks the app's own storefront if it has no result. */
-export const useInitialScan = (target: ScanTarget, scansTopCountries: boolean): void => {
-  const context = useAppContext();
-  const { startScan } = useScanActions(target);
+/** Calls `runInitialScan` on mount and whenever the target changes. */
+export const useInitialScan = (target: ScanTarget, scope: InitialScanScope): void => {
+  const { mutate } = useServiceMutation((context, scanTarget: ScanTarget) =>
+    runInitialScan(context, scanTarget, scope),
+  );
+  const startInitialScan = useEffectEvent(() => mutate(target));
   const scanKey = getScanKey(target);
-
-  const startInitialScan = useEffectEvent(() => {
-    const isRunning = context.scanStore.getState()[scanKey]?.isRunning;
-    if (isRunning || !context.networkMonitor.isOnline() || getScanLists(target).length === 0) return;
-    const { country } = target.app;
-    if (scansTopCountries) startScan({ countries: TOP_COUNTRIES });
-    else if (listCountryScans(context, target, country).length === 0) startScan({ countries: [country] });
-  });
-
   useEffect(() => startInitialScan(), [scanKey]);
 };

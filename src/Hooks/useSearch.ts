@@ -55,7 +55,10 @@ export const useSearch = (query: string, platform: StorePlatform, countries: rea
       isLoading: results.some((result) => result.isFetching),
       error: results.find((result) => result.isError)?.error ?? null,
       failedCountries: countries.filter((_country, index) => results[index]?.isError),
-      retry: () => results.filter((result) => result.isError).forEach((result) => void result.refetch()),
+      retry: () =>
+        results
+          .filter((result) => result.isError || result.data?.length === 0)
+          .forEach((result) => void result.refetch()),
     }),
   });
 };

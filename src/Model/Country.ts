@@ -50,6 +50,8 @@ const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - "A".charCodeAt(0);
 export const getCountryFlag = (code: CountryCode): string =>
   String.fromCodePoint(...[...code].map((letter) => letter.charCodeAt(0) + REGIONAL_INDICATOR_OFFSET));
 
+export const joinCountryNames = (countries: readonly CountryCode[]): string => countries.map(getCountryName).join(", ");
+
 export const formatCountryCount = (count: number): string => formatCount(count, "country", "countries");
 
 const normalizeName = (name: string): string => deburr(name).replace(/’/g, "'").trim().toLowerCase();

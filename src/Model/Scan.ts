@@ -32,15 +32,30 @@ export type CountryScan = {
   isExhaustive: boolean;
 };
 
-export type CountryRank = ScanCell & { rank: number; country: CountryCode; scannedAt: number };
+export type InitialScanScope = { country: CountryCode; includesTopCountries: boolean };
 
-export const getScanKey = ({ app, platform, metric }: ScanTarget): string => `${app.id}|${platform}|${metric}`;
+export type ScanRun = {
+  /** "stopped" is by the user, and "failed" by `error`. */
+  status: "running" | "completed" | "stopped" | "failed";
+  totalCount: number;
+  /** The countries without a result from this run, in scan order. A skipped country has a result. */
+  pendingCountries: readonly CountryCode[];
+  isExhaustive: boolean;
+  error: unknown;
+  controller: AbortController;
+};
+
+export type CountryRank = ScanCell & { rank: number; country: CountryCode; scannedAt: number };
 
 /** Empty when Apple has no feed for the target. */
 export const getScanLists = ({ app, platform, metric }: ScanTarget): ChartList[] =>
   (metric === "grossing" ? (["grossing"] as const) : getPriceLists(app)).filter((list) =>
     isListPublished(platform, list),
   );
+
+/** Names the lists and not the metric, so that a price change does not relabel free ranks as paid ones. */
+export const getScanKey = (target: ScanTarget): string =>
+  `${target.app.id}|${target.platform}|${getScanLists(target).join()}`;
 
 export const getScanCategoryIds = ({ app, platform }: ScanTarget, list: ChartList, isExhaustive: boolean): number[] =>
   uniq([...getAppCategoryIds(app, platform, list), ...(isExhaustive ? listCategoryIds(platform) : [])]);

@@ -27,7 +27,7 @@ test("reads a reverse domain name as a bundle id", () => {
   });
 });
 
-test.each(["weather radar", "1Password", "Dr. Sleep", "家計簿", "007"])("reads %j as a name", (text) => {
+test.each(["weather radar", "1Password", "Dr. Sleep", "家計簿", "007", "2048"])("reads %j as a name", (text) => {
   expect(parseTypedText(text)).toEqual({ kind: "term", term: text });
 });
 

@@ -4,6 +4,8 @@ import { appIdSchema } from "./StoreApp";
 
 export const MAX_QUERY_LENGTH = 500;
 const MAX_RECENT_SEARCHES = 8;
+/** Bare digits shorter than this are a name, such as "2048"; real App Store ids have nine or more. */
+const MIN_BARE_ID_LENGTH = 6;
 
 type SearchQuery =
   | { kind: "term"; term: string }
@@ -40,7 +42,8 @@ export const parseSearchQuery = (text: string): SearchQuery => {
   }
 
   const appId = APP_ID_PATTERN.exec(text)?.[1];
-  if (isAppId(appId)) return { kind: "id", appId, country: null };
+  const isShortNumber = text === appId && text.length < MIN_BARE_ID_LENGTH;
+  if (isAppId(appId) && !isShortNumber) return { kind: "id", appId, country: null };
   return BUNDLE_ID_PATTERN.test(text) ? { kind: "bundleId", bundleId: text } : { kind: "term", term: text };
 };
 

@@ -2,7 +2,7 @@ import * as z from "zod";
 import { GAMES_CATEGORY_ID, hasCategoryChart, OVERALL_CATEGORY_ID } from "./Category";
 import { isListPublished, type ChartList } from "./Chart";
 import type { CountryCode } from "./Country";
-import type { StorePlatform } from "./Platform";
+import { PLATFORMS, type StorePlatform } from "./Platform";
 
 export const appIdSchema = z.string().regex(/^[1-9]\d{0,14}$/, "Not an App Store id");
 
@@ -47,9 +47,27 @@ export const getAppCategoryIds = (
   return isExcludedFromOverall ? categoryIds : [...categoryIds, OVERALL_CATEGORY_ID];
 };
 
+export const addPlatform = (app: StoreApp, addedPlatform: StorePlatform): StoreApp => ({
+  ...app,
+  platforms: PLATFORMS.filter((platform) => platform === addedPlatform || app.platforms.includes(platform)),
+});
+
 /** `preferredPlatform` when the app runs on it, otherwise the app's first platform. */
 export const resolvePlatform = (app: Pick<StoreApp, "platforms">, preferredPlatform: StorePlatform): StorePlatform =>
   app.platforms.includes(preferredPlatform) ? preferredPlatform : (app.platforms[0] ?? preferredPlatform);
+
+/** Whether Apple publishes a download list for the app's price on `platform`. */
+export const hasDownloadChart = (app: Pick<StoreApp, "price">, platform: StorePlatform): boolean =>
+  getPriceLists(app).some((list) => isListPublished(platform, list));
+
+/** As `resolvePlatform`, but a platform without a download chart is the result only when the app has no other. */
+export const resolveTrackedPlatform = (
+  app: Pick<StoreApp, "platforms" | "price">,
+  preferredPlatform: StorePlatform,
+): StorePlatform => {
+  const platforms = app.platforms.filter((platform) => hasDownloadChart(app, platform));
+  return resolvePlatform(platforms.length > 0 ? { platforms } : app, preferredPlatform);
+};
 
 /** Apple serves any size of an icon from the same path. */
 export const resizeIconUrl = (iconUrl: string, pixelSize: number): string =>

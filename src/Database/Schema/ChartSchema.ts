@@ -28,10 +28,10 @@ export const CHART_SCHEMA = `
   CREATE TABLE scan_results (
     app_id TEXT NOT NULL,
     platform TEXT NOT NULL,
-    metric TEXT NOT NULL,
+    lists TEXT NOT NULL,
     country TEXT NOT NULL,
     scanned_at INTEGER NOT NULL,
     result TEXT NOT NULL,
-    PRIMARY KEY (app_id, platform, metric, country)
+    PRIMARY KEY (app_id, platform, lists, country)
   );
 `;

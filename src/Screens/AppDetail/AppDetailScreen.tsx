@@ -6,7 +6,7 @@ import { useListing } from "../../Hooks/useListing";
 import { useSettings } from "../../Hooks/useSettings";
 import { useTrackedApp } from "../../Hooks/useTrackedApps";
 import { getHomeCountry } from "../../Model/Settings";
-import { resolvePlatform } from "../../Model/StoreApp";
+import { addPlatform, resolvePlatform } from "../../Model/StoreApp";
 import type { ModalProps } from "../../Navigation/Routes";
 import { CARD_RADIUS } from "../../Theme/Layout";
 import { AppRanks } from "./AppRanks";
@@ -15,15 +15,17 @@ export const AppDetailScreen = ({ navigation, route: { params } }: ModalProps<"A
   const settings = useSettings();
   const trackedApp = useTrackedApp(params.appId);
   const listing = useListing(params.appId, params.country ?? trackedApp?.country ?? getHomeCountry(settings));
-  const app = listing.data ?? trackedApp;
+  const knownApp = listing.data ?? trackedApp;
 
-  if (app) {
+  if (knownApp) {
+    // A route with `list` comes from a chart row, which proves a platform that the listing can omit.
+    const app = params.list && params.platform ? addPlatform(knownApp, params.platform) : knownApp;
     return (
       <AppRanks
         app={app}
         initialPlatform={resolvePlatform(app, params.platform ?? settings.defaultPlatform)}
         initialMetric={params.list === "grossing" ? "grossing" : "downloads"}
-        startsScan={params.startsScan ?? false}
+        initialScanScope={{ country: params.country ?? app.country, includesTopCountries: params.startsScan ?? false }}
         navigation={navigation}
       />
     );

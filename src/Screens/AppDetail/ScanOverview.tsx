@@ -1,18 +1,16 @@
 import { StyleSheet } from "react-native";
 import { AppText } from "../../Components/AppText";
-import { Banner, OfflineBanner } from "../../Components/Banner";
+import { OfflineBanner } from "../../Components/Banner";
 import { Card } from "../../Components/Card";
-import { EmptyState } from "../../Components/EmptyState";
 import { StatRow } from "../../Components/StatRow";
 import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useNow } from "../../Hooks/useNow";
-import { useScanActions, useScanRun } from "../../Hooks/useScan";
-import { MAC_FEED_NOTICE } from "../../Model/Chart";
+import { useScanRun } from "../../Hooks/useScan";
 import { formatCountryCount, getCountryFlag, TOP_COUNTRIES } from "../../Model/Country";
-import { describeError } from "../../Model/Errors";
 import { joinCaption } from "../../Model/Format";
-import { getScanLists, type CountryScan, type ScanSummary, type ScanTarget } from "../../Model/Scan";
+import type { CountryScan, ScanSummary, ScanTarget } from "../../Model/Scan";
 import { formatAge } from "../../Model/Time";
+import { ScanNotice } from "./ScanNotice";
 import { ScanOptions } from "./ScanOptions";
 import { ScanProgress } from "./ScanProgress";
 import { TrackOffer } from "./TrackOffer";
@@ -50,18 +48,9 @@ const describeCoverage = (scans: CountryScan[], { scannedAt }: ScanSummary, now:
 /** Everything above the rank table: the summary, the map, and the state of the scan. */
 export const ScanOverview = ({ target, scans, summary }: ScanOverviewProps) => {
   const run = useScanRun(target);
-  const { retrySkipped } = useScanActions(target);
   const isOnline = useIsOnline();
   const now = useNow();
-
-  if (getScanLists(target).length === 0) return <EmptyState icon="laptop-off" title={MAC_FEED_NOTICE} />;
-
-  const isIdle = !run?.isRunning;
-  const skippedCount = summary.skippedCountries.length;
-  const problems = [
-    run?.error ? `The scan stopped. ${describeError(run.error)}` : null,
-    skippedCount > 0 ? `${formatCountryCount(skippedCount)} skipped.` : null,
-  ].filter((problem) => problem !== null);
+  const isIdle = run?.status !== "running";
 
   return (
     <>
@@ -69,12 +58,8 @@ export const ScanOverview = ({ target, scans, summary }: ScanOverviewProps) => {
       <Card>
         <StatRow stats={getStats(summary)} />
         <WorldMap ranks={summary.bestRanks} />
-        {run?.isRunning ? (
-          <ScanProgress
-            completedCount={run.completedCount}
-            totalCount={run.totalCount}
-            requestsPerCountry={run.requestsPerCountry}
-          />
+        {run?.status === "running" ? (
+          <ScanProgress target={target} run={run} />
         ) : (
           <AppText variant="caption" color="secondaryText" style={styles.coverage}>
             {isOnline ? describeCoverage(scans, summary, now) : "Scanning needs a connection."}
@@ -82,16 +67,7 @@ export const ScanOverview = ({ target, scans, summary }: ScanOverviewProps) => {
         )}
         {isIdle && isOnline && <ScanOptions target={target} scans={scans} />}
       </Card>
-      {problems.length > 0 && (
-        <Banner
-          message={problems.join(" ")}
-          action={
-            isIdle && isOnline && skippedCount > 0
-              ? { label: "Retry skipped", onPress: () => retrySkipped() }
-              : undefined
-          }
-        />
-      )}
+      <ScanNotice target={target} skippedCount={summary.skippedCountries.length} />
       {isIdle && <TrackOffer target={target} bestRanks={summary.bestRanks} />}
     </>
   );

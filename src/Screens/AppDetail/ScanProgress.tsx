@@ -1,24 +1,20 @@
 import { ProgressBar } from "../../Components/ProgressBar";
-import { useNow } from "../../Hooks/useNow";
 import { usePausedUntil, useRequestSpacingMs } from "../../Hooks/useRequestQueueStatus";
 import { formatCountryCount } from "../../Model/Country";
-import { formatDuration, SECOND_MS } from "../../Model/Time";
+import type { ScanRun, ScanTarget } from "../../Model/Scan";
+import { countRequestsPerCountry } from "../../Model/ScanCost";
+import { formatDuration } from "../../Model/Time";
 
-type ScanProgressProps = { completedCount: number; totalCount: number; requestsPerCountry: number };
-
-export const ScanProgress = ({ completedCount, totalCount, requestsPerCountry }: ScanProgressProps) => {
-  const pausedUntil = usePausedUntil();
+export const ScanProgress = ({ target, run }: { target: ScanTarget; run: ScanRun }) => {
+  const isPaused = usePausedUntil() !== null;
   const spacingMs = useRequestSpacingMs();
-  const now = useNow(SECOND_MS);
-  const remainingMs = (totalCount - completedCount) * requestsPerCountry * spacingMs;
+  const { totalCount, pendingCountries, isExhaustive } = run;
+  const completedCount = totalCount - pendingCountries.length;
+  const remainingMs = pendingCountries.length * countRequestsPerCountry(target, isExhaustive) * spacingMs;
   return (
     <ProgressBar
       label={`Scanned ${completedCount} of ${formatCountryCount(totalCount)}`}
-      detail={
-        pausedUntil === null
-          ? `About ${formatDuration(remainingMs)} left`
-          : `Rate limited · ${formatDuration(pausedUntil - now)}`
-      }
+      detail={isPaused ? "Paused" : `About ${formatDuration(remainingMs)} left`}
       completedCount={completedCount}
       totalCount={totalCount}
     />

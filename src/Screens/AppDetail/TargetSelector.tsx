@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
+import { Chip } from "../../Components/Chip";
 import { getPlatformOption, type Option } from "../../Components/Option";
 import { PickerChip } from "../../Components/PickerChip";
 import { LIST_NAMES } from "../../Model/Chart";
 import type { StorePlatform } from "../../Model/Platform";
 import type { ScanMetric, ScanTarget } from "../../Model/Scan";
 import { getPriceLists } from "../../Model/StoreApp";
-import { Chip } from "../../Components/Chip";
 
 type TargetSelectorProps = {
   target: ScanTarget;

@@ -4,7 +4,7 @@ import { Banner } from "../../Components/Banner";
 import { Dialog } from "../../Components/Dialog";
 import { useShowToast } from "../../Hooks/useShowToast";
 import { useTrackApp, useTrackedApp } from "../../Hooks/useTrackedApps";
-import { formatCountryCount, getCountryName, MAX_TRACKED_COUNTRIES } from "../../Model/Country";
+import { formatCountryCount, joinCountryNames, MAX_TRACKED_COUNTRIES } from "../../Model/Country";
 import type { CountryRank, ScanTarget } from "../../Model/Scan";
 
 /** Offers to track the countries in which the scan found the best download ranks. */
@@ -39,7 +39,7 @@ export const TrackOffer = ({ target, bestRanks }: { target: ScanTarget; bestRank
       />
       <Dialog
         title="Replace the tracked countries?"
-        message={`Chartcrest will stop following ${droppedCountries.map(getCountryName).join(", ")}. The history so far is kept.`}
+        message={`Chartcrest will stop following ${joinCountryNames(droppedCountries)}. The history so far is kept.`}
         confirmLabel="Replace"
         isVisible={isConfirming}
         onConfirm={trackCountries}

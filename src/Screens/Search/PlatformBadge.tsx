@@ -28,11 +28,11 @@ const getBadgeText = (badge: RankBadge, showsFlag: boolean): BadgeText =>
       }
     : UNRANKED_TEXTS[badge.status];
 
-type PlatformBadgeProps = { app: StoreApp; platform: StorePlatform; scope: BadgeScope };
+type PlatformBadgeProps = { app: StoreApp; platform: StorePlatform; scope: BadgeScope; isVisible: boolean };
 
-export const PlatformBadge = ({ app, platform, scope }: PlatformBadgeProps) => {
+export const PlatformBadge = ({ app, platform, scope, isVisible }: PlatformBadgeProps) => {
   const styles = getStyles(useTheme());
-  const badge = useRankBadge(app, platform, scope);
+  const badge = useRankBadge(app, platform, scope, isVisible);
   const { text, description } = getBadgeText(badge, scope.isGlobal || !scope.countries.includes(app.country));
   const isRanked = badge.status === "ranked";
   const color = isRanked ? "primary" : badge.status === "failed" ? "warning" : "secondaryText";

@@ -18,11 +18,12 @@ export type ResultActions = {
   onOpenHistory(app: StoreApp): void;
 };
 
-type SearchResultRowProps = ResultActions & { app: StoreApp; isTracked: boolean };
+type SearchResultRowProps = ResultActions & { app: StoreApp; isTracked: boolean; isVisible: boolean };
 
 export const SearchResultRow = ({
   app,
   isTracked,
+  isVisible,
   badgeScope,
   onOpen,
   onTrack,
@@ -55,7 +56,7 @@ export const SearchResultRow = ({
   >
     <View style={styles.badges}>
       {PLATFORMS.map((platform) => (
-        <PlatformBadge key={platform} app={app} platform={platform} scope={badgeScope} />
+        <PlatformBadge key={platform} app={app} platform={platform} scope={badgeScope} isVisible={isVisible} />
       ))}
     </View>
   </AppRow>

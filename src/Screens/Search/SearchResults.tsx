@@ -1,22 +1,15 @@
-import { StyleSheet, View } from "react-native";
-import { AppText } from "../../Components/AppText";
-import { Banner } from "../../Components/Banner";
 import { EmptyState, ErrorState } from "../../Components/EmptyState";
-import { ListCell } from "../../Components/List";
 import { PageScrollView } from "../../Components/Page";
-import { PageList } from "../../Components/PageList";
 import { SkeletonRows } from "../../Components/Skeleton";
 import { useIsOnline } from "../../Hooks/useIsOnline";
-import { useFailedBadges } from "../../Hooks/useRankBadges";
 import { useSearch } from "../../Hooks/useSearch";
-import { useTrackedApps } from "../../Hooks/useTrackedApps";
-import { MAC_FEED_NOTICE } from "../../Model/Chart";
-import { getCountryName, type CountryCode } from "../../Model/Country";
+import { joinCountryNames } from "../../Model/Country";
 import { isAppStoreError, UserError } from "../../Model/Errors";
 import { PLATFORM_NAMES, type StorePlatform } from "../../Model/Platform";
-import { CARD_PADDING, GAP } from "../../Theme/Layout";
+import { parseSearchQuery } from "../../Model/SearchQuery";
 import { PauseBanner } from "../Shared/PauseBanner";
-import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, SearchResultRow, type ResultActions } from "./SearchResultRow";
+import { SearchResultList } from "./SearchResultList";
+import { RESULT_ICON_SIZE, RESULT_ROW_HEIGHT, type ResultActions } from "./SearchResultRow";
 
 type SearchResultsProps = ResultActions & {
   query: string;
@@ -25,12 +18,9 @@ type SearchResultsProps = ResultActions & {
   onSearchGlobally?(): void;
 };
 
-const listCountryNames = (countries: readonly CountryCode[]): string => countries.map(getCountryName).join(", ");
-
 export const SearchResults = ({ query, platform, onSearchGlobally, ...rowProps }: SearchResultsProps) => {
   const { countries } = rowProps.badgeScope;
   const { listings, isLoading, error, failedCountries, retry } = useSearch(query, platform, countries);
-  const trackedAppIds = useTrackedApps().map((app) => app.id);
   const isOnline = useIsOnline();
 
   const renderPlaceholder = () => {
@@ -53,11 +43,21 @@ export const SearchResults = ({ query, platform, onSearchGlobally, ...rowProps }
         />
       );
     }
+    if (parseSearchQuery(query).kind === "id") {
+      return (
+        <EmptyState
+          icon="store-search-outline"
+          title="No app with this ID"
+          message="It isn't listed in this country or in your default countries. A new app can take a day to appear."
+          action={{ label: "Check again", icon: "refresh", onPress: retry }}
+        />
+      );
+    }
     return (
       <EmptyState
         icon="magnify-close"
         title="No apps found"
-        message={`No ${PLATFORM_NAMES[platform]} app matches in ${listCountryNames(countries)}. Check the spelling or try another platform.`}
+        message={`No ${PLATFORM_NAMES[platform]} app matches in ${joinCountryNames(countries)}. Check the spelling or try another platform.`}
         action={onSearchGlobally && { label: "Search globally", icon: "earth", onPress: onSearchGlobally }}
       />
     );
@@ -72,58 +72,14 @@ export const SearchResults = ({ query, platform, onSearchGlobally, ...rowProps }
     );
   }
 
-  const hasPaidMacApp = listings.some((app) => app.platforms.includes("mac") && app.price !== null && app.price > 0);
   return (
-    <PageList
+    <SearchResultList
       // A new search remounts the list, which resets its scroll offset.
       key={`${query}|${platform}|${countries.join()}`}
-      data={listings}
-      keyExtractor={(app) => app.id}
-      ListHeaderComponent={
-        isOnline ? <PartialResultBanner failedCountries={failedCountries} onRetrySearch={retry} /> : null
-      }
-      ListFooterComponent={
-        hasPaidMacApp ? (
-          <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-            n/a: {MAC_FEED_NOTICE}
-          </AppText>
-        ) : null
-      }
-      renderItem={({ item: app, index }) => (
-        <ListCell isFirst={index === 0} isLast={index === listings.length - 1}>
-          <SearchResultRow app={app} isTracked={trackedAppIds.includes(app.id)} {...rowProps} />
-        </ListCell>
-      )}
+      apps={listings}
+      failedCountries={failedCountries}
+      onRetrySearch={retry}
+      {...rowProps}
     />
   );
 };
-
-type PartialResultBannerProps = { failedCountries: CountryCode[]; onRetrySearch(): void };
-
-const PartialResultBanner = ({ failedCountries, onRetrySearch }: PartialResultBannerProps) => {
-  const failedBadges = useFailedBadges();
-  if (failedCountries.length === 0 && !failedBadges.hasFailures) return null;
-
-  const retryAll = () => {
-    onRetrySearch();
-    failedBadges.retry();
-  };
-
-  return (
-    <View style={styles.banner}>
-      <Banner
-        message={
-          failedCountries.length > 0
-            ? `Results from ${listCountryNames(failedCountries)} didn't load.`
-            : "Some ranks didn't load."
-        }
-        action={{ label: "Retry", onPress: retryAll }}
-      />
-    </View>
-  );
-};
-
-const styles = StyleSheet.create({
-  banner: { paddingBottom: GAP },
-  footnote: { paddingHorizontal: CARD_PADDING, paddingTop: 8 },
-});

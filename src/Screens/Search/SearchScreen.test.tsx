@@ -1,4 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import range from "lodash/range";
 import { advanceTime, press, renderApp, searchFor } from "../../../test/support/renderApp";
 import { createTestContext } from "../../../test/support/TestContext";
 
@@ -99,6 +100,28 @@ test("offers a global search when one country has no results", async () => {
   await press("Search globally");
 
   expect(await screen.findByText("Wetterfrosch")).toBeVisible();
+});
+
+test("a link to an app that is not listed yet can be checked again", async () => {
+  const { catalog } = await renderSearch();
+  await searchFor("https://apps.apple.com/us/app/id281940292");
+  catalog.addApp({ id: "281940292", name: "Darkframe" });
+
+  await press("Check again");
+
+  expect(await screen.findByText("Darkframe")).toBeVisible();
+});
+
+test("a result below the visible rows requests no chart", async () => {
+  const { catalog, store } = await renderSearch();
+  // The list of the tests shows 15 rows, and mounts a few more.
+  range(14).forEach(() => catalog.addApp({ name: "Weather Station" }));
+  catalog.addApp({ name: "Weather Notes", categoryId: 6007 });
+
+  await searchFor("weather");
+  await advanceTime(2000);
+
+  expect(store.requests.flatMap(({ chartId }) => chartId?.categoryId ?? [])).toEqual([6001]);
 });
 
 test("a rate-limited search says so, and its retry counts down the pause", async () => {

@@ -13,7 +13,7 @@ import { useIsOnline } from "../../Hooks/useIsOnline";
 import { useSearchText } from "../../Hooks/useSearch";
 import { useDeviceState, useSettings, useUpdateDeviceState } from "../../Hooks/useSettings";
 import { useTrackApp } from "../../Hooks/useTrackedApps";
-import { getCountryFlag, getCountryName, type CountryCode } from "../../Model/Country";
+import { getCountryFlag, joinCountryNames, type CountryCode } from "../../Model/Country";
 import { PLATFORMS, type StorePlatform } from "../../Model/Platform";
 import { addRecentSearch, MAX_QUERY_LENGTH, normalizeQuery } from "../../Model/SearchQuery";
 import { getHomeCountry } from "../../Model/Settings";
@@ -99,7 +99,7 @@ export const SearchScreen = ({ navigation }: TabProps<"Search">) => {
               variant="caption"
               color="secondaryText"
               numberOfLines={1}
-              aria-label={`Results from ${countries.map(getCountryName).join(", ")}`}
+              aria-label={`Results from ${joinCountryNames(countries)}`}
             >
               Results from {countries.map(getCountryFlag).join(" ")}
             </AppText>

@@ -1,5 +1,5 @@
-import { EmptyState } from "../../Components/EmptyState";
 import { Button } from "../../Components/Button";
+import { EmptyState } from "../../Components/EmptyState";
 import { ListRow, ListSection } from "../../Components/List";
 import { PageScrollView } from "../../Components/Page";
 

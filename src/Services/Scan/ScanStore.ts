@@ -1,15 +1,5 @@
 import { createStore } from "zustand/vanilla";
-
-export type ScanRun = {
-  isRunning: boolean;
-  totalCount: number;
-  /** Countries finished, skipped ones included. */
-  completedCount: number;
-  requestsPerCountry: number;
-  /** Why the scan ended early, or null when it finished or the user stopped it. */
-  error: unknown;
-  controller: AbortController;
-};
+import type { ScanRun } from "../../Model/Scan";
 
 export type ScanStore = ReturnType<typeof createScanStore>;
 

@@ -1,13 +1,23 @@
+import difference from "lodash/difference";
+import union from "lodash/union";
+import without from "lodash/without";
 import pMap from "p-map";
 import { MAX_IN_FLIGHT } from "../../Api/RequestQueue";
-import type { CountryCode } from "../../Model/Country";
+import { TOP_COUNTRIES, type CountryCode } from "../../Model/Country";
 import { AppStoreError, isAppStoreError } from "../../Model/Errors";
-import { getScanKey, sortByMarketSize, type ScanTarget } from "../../Model/Scan";
-import { countRequestsPerCountry } from "../../Model/ScanCost";
+import {
+  getScanKey,
+  getScanLists,
+  sortByMarketSize,
+  type InitialScanScope,
+  type ScanRun,
+  type ScanTarget,
+} from "../../Model/Scan";
+import { isWithinAge } from "../../Model/Time";
 import type { AppContext } from "../AppContext";
+import { CHART_MAX_AGE_MS } from "../Charts/getChart";
 import { scanCountry } from "./scanCountry";
 import { listCountryScans, saveCountryScans } from "./ScanResults";
-import type { ScanRun } from "./ScanStore";
 
 export type ScanScope = { countries: readonly CountryCode[]; isExhaustive?: boolean };
 
@@ -32,7 +42,7 @@ export const scanRanks = async (
   stopScan(context, target);
   const scanKey = getScanKey(target);
   const controller = new AbortController();
-  const pendingCountries = new Set(countries);
+  let pendingCountries = countries;
 
   const updateRun = (changes: Partial<ScanRun>) => {
     const run = context.scanStore.getState()[scanKey];
@@ -43,8 +53,8 @@ export const scanRanks = async (
     const scan = await scanCountry(context, target, country, { isExhaustive, signal: controller.signal });
     if (controller.signal.aborted) throw new AppStoreError("cancelled", `Scan ${scanKey} was stopped`);
     saveCountryScans(context, target, [scan]);
-    pendingCountries.delete(country);
-    updateRun({ completedCount: countries.length - pendingCountries.size });
+    pendingCountries = without(pendingCountries, country);
+    updateRun({ pendingCountries });
     if (scan.isSkipped) assertStoreReachable(context);
   };
 
@@ -53,31 +63,49 @@ export const scanRanks = async (
     saveCountryScans(
       context,
       target,
-      [...pendingCountries].map((country) => ({ ...skippedScan, country })),
+      pendingCountries.map((country) => ({ ...skippedScan, country })),
     );
   };
 
-  const requestsPerCountry = countRequestsPerCountry(target, isExhaustive);
   context.scanStore.setState({
     [scanKey]: {
-      isRunning: true,
+      status: "running",
       totalCount: countries.length,
-      completedCount: 0,
-      requestsPerCountry,
+      pendingCountries,
+      isExhaustive,
       error: null,
       controller,
     },
   });
   try {
     await pMap(countries, scanAndSave, { concurrency: MAX_IN_FLIGHT });
+    updateRun({ status: "completed" });
   } catch (error) {
     controller.abort();
-    if (isAppStoreError(error, "cancelled")) return;
-    updateRun({ error });
+    if (isAppStoreError(error, "cancelled")) return updateRun({ status: "stopped" });
+    updateRun({ status: "failed", error });
     if (error instanceof AppStoreError) skipPendingCountries();
-  } finally {
-    updateRun({ isRunning: false });
   }
+};
+
+/**
+ * The scan that App Detail starts by itself. It does nothing while every country has a result younger than
+ * `CHART_MAX_AGE_MS`, and replaces neither a running scan nor one that the user stopped.
+ */
+export const runInitialScan = async (
+  context: AppContext,
+  target: ScanTarget,
+  { country, includesTopCountries }: InitialScanScope,
+): Promise<void> => {
+  const status = context.scanStore.getState()[getScanKey(target)]?.status;
+  if (status === "running" || status === "stopped") return;
+  if (!context.networkMonitor.isOnline() || getScanLists(target).length === 0) return;
+
+  const countries = includesTopCountries ? union(TOP_COUNTRIES, [country]) : [country];
+  const freshCountries = listCountryScans(context, target)
+    .filter((scan) => !scan.isSkipped && isWithinAge(scan.scannedAt, context.clock.getNow(), CHART_MAX_AGE_MS))
+    .map((scan) => scan.country);
+  if (difference(countries, freshCountries).length > 0) await scanRanks(context, target, { countries });
 };
 
 /** Scans the skipped countries again. Their charts that did load are still stored, so only the gaps are fetched. */

@@ -8,9 +8,6 @@ import { findListing, lookUpWithFallback, saveListings } from "./Listings";
 
 type SearchRequest = { text: string; platform: StorePlatform; country: CountryCode };
 
-/** Bare digits shorter than this are a name, such as "2048"; real App Store ids have nine or more. */
-const MIN_BARE_ID_LENGTH = 6;
-
 /**
  * Searches one storefront by name, id, bundle id or App Store URL. `text` is normalized and not empty.
  * An id or bundle id identifies one app, which is returned whatever its platform.
@@ -46,7 +43,6 @@ export const searchApps = async (
     return listing ? [listing] : searchByName();
   }
 
-  if (text === query.appId && text.length < MIN_BARE_ID_LENGTH) return searchByName();
   const listing = await findListing(context, query.appId, query.country ?? country, options);
   return listing ? [listing] : [];
 };

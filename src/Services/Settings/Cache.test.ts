@@ -20,7 +20,7 @@ const createCachedScenario = async () => {
   await scenario.moveTo(8);
   await runUntilSettled(getChart(context, BROWSED_CHART_ID, { priority: "interactive", keepsVersions: true }));
   await runUntilSettled(getListing(context, app.id, "US", { priority: "interactive" }));
-  context.database.execute("INSERT INTO scan_results VALUES (?, 'iphone', 'downloads', 'US', 0, '{}')", [app.id]);
+  context.database.execute("INSERT INTO scan_results VALUES (?, 'iphone', 'free', 'US', 0, '{}')", [app.id]);
   return scenario;
 };
 

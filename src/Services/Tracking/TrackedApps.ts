@@ -6,7 +6,7 @@ import { deleteTrackedApp, selectTrackedApp, selectTrackedApps, upsertTrackedApp
 import type { CountryCode } from "../../Model/Country";
 import { UserError } from "../../Model/Errors";
 import type { StorePlatform } from "../../Model/Platform";
-import { resolvePlatform, type StoreApp } from "../../Model/StoreApp";
+import { resolveTrackedPlatform, type StoreApp } from "../../Model/StoreApp";
 import {
   DEFAULT_TRACKING_OPTIONS,
   getNextColorIndex,
@@ -66,7 +66,7 @@ export const trackApp = async (
   };
   const options = validateTrackingOptions({
     ...current,
-    trackedPlatforms: [...current.trackedPlatforms, resolvePlatform(app, platform)],
+    trackedPlatforms: [...current.trackedPlatforms, resolveTrackedPlatform(app, platform)],
     countries: countries ?? current.countries,
   });
   const baselines = applyTrackingChange(context, app.id, () => {
