@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CONTENT_COLUMN, PAGE_MARGIN } from "../Theme/Layout";
+import type { Theme } from "../Theme/Theme";
 import { useTheme } from "../Theme/ThemeContext";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -20,13 +21,14 @@ type ModalScreenProps = {
 /** The frame of a full-screen modal. */
 export const ModalScreen = ({ title, onClose, actions, hero, children }: ModalScreenProps) => {
   const theme = useTheme();
+  const styles = getStyles(theme);
   const insets = useSafeAreaInsets();
   const hasHero = hero !== undefined;
   const contentColor = hasHero ? "onHeader" : "text";
   return (
-    <View style={[styles.screen, { backgroundColor: theme.background }]}>
+    <View style={styles.screen}>
       <StatusBar style={hasHero || theme.variant === "dark" ? "light" : "dark"} />
-      <View style={[{ paddingTop: insets.top }, hasHero && { backgroundColor: theme.header }]}>
+      <View style={[{ paddingTop: insets.top }, hasHero && styles.heroHeader]}>
         <View style={styles.toolbar}>
           <IconButton icon="close" label="Close" color={contentColor} onPress={onClose} />
           <View style={styles.title}>
@@ -45,9 +47,22 @@ export const ModalScreen = ({ title, onClose, actions, hero, children }: ModalSc
   );
 };
 
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  toolbar: { ...CONTENT_COLUMN, flexDirection: "row", alignItems: "center", paddingHorizontal: 6, paddingVertical: 4 },
-  title: { flex: 1, paddingHorizontal: 8 },
-  hero: { ...CONTENT_COLUMN, gap: 14, paddingHorizontal: PAGE_MARGIN, paddingBottom: 14 },
-});
+const getStyles = (theme: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: theme.background },
+    // The dark header has the colour of the cards that scroll under it.
+    heroHeader: {
+      backgroundColor: theme.header,
+      borderBottomWidth: theme.variant === "dark" ? 1 : 0,
+      borderColor: theme.divider,
+    },
+    toolbar: {
+      ...CONTENT_COLUMN,
+      flexDirection: "row",
+      alignItems: "center",
+      paddingHorizontal: 6,
+      paddingVertical: 4,
+    },
+    title: { flex: 1, paddingHorizontal: 8 },
+    hero: { ...CONTENT_COLUMN, gap: 14, paddingHorizontal: PAGE_MARGIN, paddingBottom: 14 },
+  });

@@ -18,7 +18,7 @@ export const Sheet = ({ title, fillsHeight, children, ...overlayProps }: SheetPr
   const styles = getStyles(useTheme());
   const insets = useSafeAreaInsets();
   return (
-    <Overlay {...overlayProps} style={[styles.overlay, { paddingTop: insets.top + 24 }]}>
+    <Overlay {...overlayProps} style={[styles.overlay, { paddingTop: insets.top + 8 }]}>
       <View
         style={[
           styles.sheet,
@@ -49,6 +49,9 @@ const getStyles = (theme: Theme) =>
       padding: PAGE_MARGIN,
       borderTopLeftRadius: 24,
       borderTopRightRadius: 24,
+      borderWidth: 1,
+      borderBottomWidth: 0,
+      borderColor: theme.divider,
       backgroundColor: theme.background,
     },
     fullHeight: { flex: 1 },
