@@ -1,4 +1,5 @@
 import { CHARTS_SCENARIOS } from "./charts";
+import { seedHeavyUse } from "./heavy";
 import { HISTORY_SCENARIOS } from "./history";
 import { KEYWORDS_SCENARIOS } from "./keywords";
 import { SALES_SCENARIOS, seedDemoSales } from "./sales";
@@ -16,6 +17,7 @@ const seedDemoWithSales: Scenario = async (fakes, context) => {
 
 export const SCENARIOS: Record<string, Scenario> = {
   demo: seedDemoWithSales,
+  heavy: seedHeavyUse,
   fresh: () => {},
   offline: async (fakes, context) => {
     await seedDemoWithSales(fakes, context);
