@@ -51,3 +51,10 @@ test("a suggested competitor appears in Compare with its history", async ({ page
 
   await expect(getChart(page)).toHaveAttribute("aria-label", /best #3\. .+, #2 on /);
 });
+
+test("with ten countries, the linked country and the country editor are in view", async ({ page, preview }) => {
+  await preview.open("history-ten-countries");
+
+  await expect(page.getByRole("radio", { name: /^France/ })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("button", { name: "Edit countries" })).toBeInViewport({ ratio: 1 });
+});

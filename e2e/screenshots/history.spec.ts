@@ -47,6 +47,7 @@ for (const state of [
   "never-ranked",
   "mac-paid",
   "long-name",
+  "ten-countries",
   "denied",
   "loading",
   "skipped",
@@ -62,6 +63,33 @@ test("version and price markers @main", async ({ preview }) => {
   await preview.open("history-paid");
   await preview.press("90D", "radio");
   await preview.capture("history-paid");
+});
+
+test("a paid app that became free", async ({ preview }) => {
+  await preview.open("history-price-change");
+  await expect(preview.getByText(/^Ranks until/)).toBeVisible();
+  await preview.capture("history-price-change");
+  await preview.press("Show");
+  await expect(preview.getByText(/^The app moved to/)).toBeVisible();
+  await preview.capture("history-price-change-former");
+});
+
+test("an app that was deleted while its history was open", async ({ preview }) => {
+  await preview.open("history-untracked");
+  await expect(preview.getByText("This app is no longer tracked")).toBeVisible();
+  await preview.capture("history-untracked");
+});
+
+test("competitors that cannot rank in the chart", async ({ page, preview }) => {
+  await preview.open("history-gap");
+  await preview.press(/^Add competitors/);
+  for (const name of ["Darkframe", "Inkwell"]) {
+    await page.getByLabel("Search for a competitor").fill(name);
+    await preview.press(new RegExp(`^Add ${name}`));
+  }
+  await preview.press(/^Close$/);
+  await preview.press(/^Compare$/);
+  await preview.capture("compare-other-charts");
 });
 
 test("offline for nine days", async ({ preview }) => {

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import type { ComponentPropsWithRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { PAGE_MARGIN, PILL_RADIUS, TOUCH_TARGET } from "../Theme/Layout";
 import type { ThemeColors } from "../Theme/Theme";
@@ -52,16 +52,15 @@ export const Chip = ({
 };
 
 /** A row of chips inside the page margins that scrolls to the screen's edges. */
-export const ChipRow = ({ children }: { children: ReactNode }) => (
+export const ChipRow = ({ style, contentContainerStyle, ...props }: ComponentPropsWithRef<typeof ScrollView>) => (
   <ScrollView
     horizontal
     showsHorizontalScrollIndicator={false}
     keyboardShouldPersistTaps="handled"
-    style={styles.row}
-    contentContainerStyle={styles.rowContent}
-  >
-    {children}
-  </ScrollView>
+    style={[styles.row, style]}
+    contentContainerStyle={[styles.rowContent, contentContainerStyle]}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

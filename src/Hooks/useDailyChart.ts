@@ -1,7 +1,6 @@
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
-import { MIN_REFRESH_INTERVAL_MS } from "../Model/Refresh";
 import { getChartKey, isChartPublished, type ChartId } from "../Model/Chart";
-import { describeUpToDate } from "../Model/Refresh";
+import { describeUpToDate, MIN_REFRESH_INTERVAL_MS } from "../Model/Refresh";
 import { isWithinAge } from "../Model/Time";
 import type { AppContext } from "../Services/AppContext";
 import { CHART_MAX_AGE_MS, getChart } from "../Services/Charts/getChart";

@@ -23,11 +23,13 @@ export const LegendRow = ({ line, selectedAt, isDimmed, onPress }: LegendRowProp
   const snapshot = selectedAt === null ? stats?.latest : findSnapshotAt(line.snapshots, selectedAt)?.snapshot;
   const change = stats && snapshot && snapshot !== stats.first ? getRankChange(stats.first, snapshot) : null;
   const rankLabel = snapshot ? formatPosition(snapshot) : "No data";
+  const caption = snapshot?.rank ? undefined : line.exclusionReason;
   return (
     <AppRow
       app={line.app}
+      caption={caption}
       iconSize={32}
-      accessibilityLabel={joinCaption(line.app.name, rankLabel, change && describeRankChange(change))}
+      accessibilityLabel={joinCaption(line.app.name, rankLabel, change && describeRankChange(change), caption)}
       leading={<LineSwatch colorIndex={line.colorIndex} isHollow={isDimmed} />}
       trailing={
         <View style={styles.values}>

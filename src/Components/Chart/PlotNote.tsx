@@ -18,7 +18,7 @@ export const PlotNote = ({ plot, scale }: { plot: RankPlot; scale: PlotScale }) 
   const alignment = scale.getY(first.rank) < scale.height / 2 ? "flex-end" : "flex-start";
   return (
     <View style={[styles.frame, { justifyContent: isNeverRanked ? "center" : alignment }]}>
-      <View style={[styles.note, { backgroundColor: theme.surfaceVariant }]}>
+      <View style={[styles.note, { backgroundColor: theme.surface, borderColor: theme.divider }]}>
         <AppText variant="label" style={styles.text}>
           {title}
         </AppText>
@@ -32,6 +32,6 @@ export const PlotNote = ({ plot, scale }: { plot: RankPlot; scale: PlotScale }) 
 
 const styles = StyleSheet.create({
   frame: { flex: 1, alignItems: "center", padding: 14 },
-  note: { paddingHorizontal: 12, paddingVertical: 8, borderRadius: 12 },
+  note: { paddingHorizontal: 12, paddingVertical: 8, borderWidth: 1, borderRadius: 12 },
   text: { textAlign: "center" },
 });

@@ -21,3 +21,13 @@ test("a version that starts with a letter gets no prefix", () => {
 test("a change before the time axis has no marker", () => {
   expect(listWeekMarkers([{ kind: "version", value: "3.1", changedAt: NOW - 8 * DAY_MS }])).toEqual([]);
 });
+
+test("a change earlier on the first day is marked at the start of the time axis", () => {
+  const markers = listWeekMarkers([{ kind: "price", value: "Free", changedAt: NOW - 7 * DAY_MS - HOUR_MS }]);
+
+  expect(markers).toEqual([{ time: NOW - 7 * DAY_MS, label: "Free" }]);
+});
+
+test("a change later on the last day is marked at the end of the time axis", () => {
+  expect(listWeekMarkers([{ kind: "price", value: "Free", changedAt: NOW + HOUR_MS }])[0]?.time).toBe(NOW);
+});

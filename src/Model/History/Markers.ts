@@ -1,5 +1,7 @@
+import { endOfDay } from "date-fns/endOfDay";
 import { isSameDay } from "date-fns/isSameDay";
 import { startOfDay } from "date-fns/startOfDay";
+import clamp from "lodash/clamp";
 import uniqBy from "lodash/uniqBy";
 import type { AppChange } from "../AppChange";
 import { joinCaption } from "../Format";
@@ -15,9 +17,12 @@ export const formatDayChanges = (changes: readonly AppChange[], time: number): s
       .map(({ kind, value }) => (kind === "version" ? value.replace(/^(?=\d)/, "v") : value)),
   );
 
-/** One marker for each day of `span` that has a change, at the time of its first. */
+/**
+ * One marker for each calendar day of `span` that has a change, at the time of its first, clamped to `span`. The lookup
+ * that finds a new price runs just after the old chart's last fetch, and just before the new chart's first.
+ */
 export const listMarkers = (changes: readonly AppChange[], { from, to }: TimeSpan): Marker[] =>
   uniqBy(
-    changes.map(({ changedAt }) => changedAt).filter((time) => time >= from && time <= to),
+    changes.map(({ changedAt }) => changedAt).filter((time) => time >= +startOfDay(from) && time <= +endOfDay(to)),
     (time) => +startOfDay(time),
-  ).map((time) => ({ time, label: formatDayChanges(changes, time) }));
+  ).map((time) => ({ time: clamp(time, from, to), label: formatDayChanges(changes, time) }));

@@ -1,17 +1,15 @@
 import uniqBy from "lodash/uniqBy";
-import { OfflineBanner } from "../../Components/Banner";
 import { FeedPicker } from "../../Components/Chart/FeedPicker";
 import { ChipRow } from "../../Components/Chip";
 import { PageControls } from "../../Components/Page";
 import { PickerChip } from "../../Components/PickerChip";
 import { useCompetitors } from "../../Hooks/useCompetitors";
-import { useIsOnline } from "../../Hooks/useIsOnline";
-import { useNow } from "../../Hooks/useNow";
 import { getChartKey, type ChartId } from "../../Model/Chart";
 import { getCountryFlag, getShortCountryName } from "../../Model/Country";
 import { findSeries, listHistoryChartIds } from "../../Model/History/ChartChoice";
 import type { SeriesState } from "../../Model/Snapshot";
 import { listCompetitorChartIds, type TrackedApp } from "../../Model/TrackedApp";
+import { RefreshBanner } from "../Shared/RefreshBanner";
 
 type CompareControlsProps = {
   app: TrackedApp;
@@ -29,11 +27,9 @@ export const CompareControls = ({ app, states, chartId, onChange }: CompareContr
     value: country,
     label: `${getCountryFlag(country)} ${getShortCountryName(country)}`,
   }));
-  const isOnline = useIsOnline();
-  const now = useNow();
   return (
     <PageControls>
-      {!isOnline && <OfflineBanner lastUpdatedAt={findSeries(states, chartId)?.refreshedAt ?? null} now={now} />}
+      <RefreshBanner lastUpdatedAt={findSeries(states, chartId)?.refreshedAt ?? null} />
       <ChipRow>
         <PickerChip
           label="Country"

@@ -73,5 +73,19 @@ test("a competitor's own category is offered, without a rank for the tracked app
 
   await selectPickerOption("Chart", "Productivity · iPhone");
 
-  expect(listLegendLabels()).toEqual(["Nimbus Weather · No data", "Inkwell · #19"]);
+  expect(listLegendLabels()).toEqual(["Nimbus Weather · No data · In Weather", "Inkwell · #19"]);
+});
+
+test.each([
+  [{ price: 2.99 }, "Paid app"],
+  [{ categoryId: 6007 }, "In Productivity"],
+  [{ platforms: ["mac" as const] }, "Not on iPhone"],
+])("a competitor with %j, which cannot rank in the chart, is captioned %j", async (listing, expectedCaption) => {
+  const { context, catalog, app, openHistory } = await createHistoryScenario([3]);
+  await runUntilSettled(addCompetitor(context, app.id, toStoreApp(catalog.addApp(listing))));
+  await openHistory();
+
+  await press("Compare");
+
+  expect(screen.getByText(expectedCaption)).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { MenuSheet, type MenuItem } from "../../Components/MenuSheet";
 import { UntrackDialog } from "../../Components/UntrackDialog";
 import { useHistoryCsvExport } from "../../Hooks/useHistoryCsvExport";
 import type { ChartId } from "../../Model/Chart";
+import { TOP_COUNTRIES } from "../../Model/Country";
 import type { TrackedApp } from "../../Model/TrackedApp";
 import type { ModalProps } from "../../Navigation/Routes";
 
@@ -29,7 +30,7 @@ export const DetailMenu = ({ app, chartId, navigation, onDelete }: DetailMenuPro
     );
 
   const items: MenuItem[] = [
-    { title: "Scan all countries", icon: "earth", onPress: openScan },
+    { title: `Scan the top ${TOP_COUNTRIES.length} countries`, icon: "earth", onPress: openScan },
     { title: "Keywords", icon: "text-search", onPress: () => navigation.navigate("Keywords", listingParams) },
     { title: "Export history as CSV", icon: "file-table-outline", onPress: () => exportCsv(app.id) },
     {

@@ -14,16 +14,18 @@ import { findSeries, listHistoryChartIds, resolveChartId } from "../../Model/His
 import { DEFAULT_RANGE_DAY_COUNT } from "../../Model/History/HistoryRange";
 import type { TrackedApp } from "../../Model/TrackedApp";
 import type { ModalProps } from "../../Navigation/Routes";
+import { RefreshBanner } from "../Shared/RefreshBanner";
 import { AlertSettings } from "./AlertSettings";
+import { ChartMoveBanner } from "./ChartMoveBanner";
 import { ChartSettings } from "./ChartSettings";
 import { CompetitorSection } from "./CompetitorSection";
 import { CountryRanks } from "./CountryRanks";
 import { DetailHeader } from "./DetailHeader";
 import { DetailMenu } from "./DetailMenu";
 import { HistoryCard } from "./HistoryCard";
+import { MissedAlertsBanner } from "./MissedAlertsBanner";
 import { RecentAlerts } from "./RecentAlerts";
 import { ShareButton } from "./ShareButton";
-import { StatusBanners } from "./StatusBanners";
 
 type TrackedDetailProps = {
   app: TrackedApp;
@@ -68,7 +70,8 @@ export const TrackedDetail = ({ app, requestedChartId, navigation, onDelete }: T
         hasTopPadding
         refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={startRefresh} />}
       >
-        <StatusBanners appId={app.id} series={series} onRetry={startRefresh} />
+        <RefreshBanner lastUpdatedAt={series?.refreshedAt ?? null} />
+        <MissedAlertsBanner appId={app.id} />
         {chartId ? (
           <>
             <CountryRanks app={app} states={states} chartId={chartId} onSelect={showChart} onEdit={editCountries} />
@@ -84,6 +87,13 @@ export const TrackedDetail = ({ app, requestedChartId, navigation, onDelete }: T
               onChangeRange={setDayCount}
               onSelect={setSelectedAt}
               onRefresh={startRefresh}
+            />
+            <ChartMoveBanner
+              app={app}
+              states={states}
+              chartId={chartId}
+              rangeStart={history.rangeStart}
+              onShowChart={showChart}
             />
             <CompetitorSection
               lines={history.lines}

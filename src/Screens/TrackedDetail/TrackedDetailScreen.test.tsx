@@ -75,6 +75,30 @@ describe("choosing a chart", () => {
     expect(getRankChart()).toHaveAccessibleName(/#20 on Jan 9/);
   });
 
+  describe("after the app becomes paid", () => {
+    const renderPriceChange = async (list: "free" | "paid") => {
+      const { app, moveTo, openHistory } = await createHistoryScenario([20, 14]);
+      app.price = 2.99;
+      await moveTo(null);
+      await openHistory({ list });
+    };
+
+    test("the paid chart links to the earlier ranks", async () => {
+      await renderPriceChange("paid");
+      expect(screen.getByText("Ranks until Jan 10 are in the free Weather chart.")).toBeVisible();
+
+      await press("Show");
+
+      expect(getRankChart()).toHaveAccessibleName(/#20 on Jan 9/);
+    });
+
+    test("the free chart names the chart that replaced it", async () => {
+      await renderPriceChange("free");
+
+      expect(screen.getByText("The app moved to the paid Weather chart.")).toBeVisible();
+    });
+  });
+
   test("a paid app tracked on Mac alone explains why it has no chart", async () => {
     const scenario = await createHistoryScenario([null]);
     const macApp = scenario.catalog.addApp({ name: "Darkframe", platforms: ["mac"], price: 9.99 });

@@ -29,7 +29,7 @@ const ActivePanel = ({ progress }: { progress: RefreshProgress }) => {
   );
 };
 
-/** Sits under the list, so that a refresh which starts by itself moves no card under the user's finger. */
+/** Rendered below the list, so that an automatic refresh does not shift the cards during a touch. */
 export const RefreshProgressPanel = () => {
   const progress = useRefreshProgress();
   return progress && <ActivePanel progress={progress} />;

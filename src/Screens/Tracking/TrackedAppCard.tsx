@@ -56,7 +56,7 @@ const LoadingLine = () => (
 
 type TrackedAppCardProps = { summary: TrackingSummary; now: number; isLoading: boolean };
 
-/** Wears the primary colour, so place it in the app's `AccentTheme`. */
+/** Uses the primary colour, so place it in the app's `AccentTheme`. */
 export const TrackedAppCard = ({ summary, now, isLoading }: TrackedAppCardProps) => {
   const { app, bestSeries, trend } = summary;
   return (

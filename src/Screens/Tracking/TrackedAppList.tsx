@@ -1,5 +1,6 @@
 import max from "lodash/max";
 import { useState } from "react";
+import { StyleSheet } from "react-native";
 import { EmptyState } from "../../Components/EmptyState";
 import { PLATFORM_ICONS } from "../../Components/Icon";
 import { PageScrollView } from "../../Components/Page";
@@ -12,7 +13,8 @@ import { useTrackingSummaries, useUntrackApp } from "../../Hooks/useTrackedApps"
 import type { ChartId } from "../../Model/Chart";
 import { PLATFORM_NAMES, type StorePlatform } from "../../Model/Platform";
 import type { TrackedApp } from "../../Model/TrackedApp";
-import { RefreshBanner } from "./RefreshBanner";
+import { GAP } from "../../Theme/Layout";
+import { RefreshBanner } from "../Shared/RefreshBanner";
 import { TrackedAppRow } from "./TrackedAppRow";
 
 type TrackedAppListProps = {
@@ -47,7 +49,7 @@ export const TrackedAppList = ({ onOpenApp, ...props }: TrackedAppListProps) => 
   const now = useNow();
   const { startRefresh, isRefreshing } = useManualRefresh();
   const untrackApp = useUntrackApp();
-  // The app outlives `isConfirming`, so the dialog keeps its title while it fades out.
+  // `app` stays set after `isConfirming` is cleared, so the dialog keeps its title while it fades out.
   const [deletion, setDeletion] = useState<{ app: TrackedApp; isConfirming: boolean } | null>(null);
   const lastUpdatedAt = max(summaries.map(({ bestSeries }) => bestSeries?.refreshedAt)) ?? null;
 
@@ -61,7 +63,7 @@ export const TrackedAppList = ({ onOpenApp, ...props }: TrackedAppListProps) => 
           data={summaries}
           keyExtractor={({ app }) => app.id}
           refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={startRefresh} />}
-          ListHeaderComponent={<RefreshBanner lastUpdatedAt={lastUpdatedAt} now={now} onRetry={startRefresh} />}
+          ListHeaderComponent={<RefreshBanner lastUpdatedAt={lastUpdatedAt} style={styles.banner} />}
           renderItem={({ item: summary }) => (
             // The key discards the swipe state when FlashList recycles the row for another app.
             <TrackedAppRow
@@ -85,3 +87,7 @@ export const TrackedAppList = ({ onOpenApp, ...props }: TrackedAppListProps) => 
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  banner: { paddingBottom: GAP },
+});

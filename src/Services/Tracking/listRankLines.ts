@@ -1,8 +1,9 @@
 import { selectCompetitors } from "../../Database/CompetitorLinks";
 import { selectSnapshots } from "../../Database/Snapshots";
 import { selectTrackedApp } from "../../Database/TrackedApps";
-import { getCompetitorColorIndex, type RankLine } from "../../Model/History/RankLine";
+import { getCompetitorColorIndex, getExclusionReason, type RankLine } from "../../Model/History/RankLine";
 import type { SeriesId } from "../../Model/Snapshot";
+import type { StoreApp } from "../../Model/StoreApp";
 import type { AppContext } from "../AppContext";
 
 /**
@@ -17,10 +18,11 @@ export const listRankLines = (
   const owner = selectTrackedApp(database, appId);
   if (!owner) return [];
   const span = { from, to: clock.getNow() };
-  const createLine = ({ id, name, iconUrl }: RankLine["app"], colorIndex: number): RankLine => ({
-    app: { id, name, iconUrl },
+  const createLine = (app: StoreApp, colorIndex: number): RankLine => ({
+    app: { id: app.id, name: app.name, iconUrl: app.iconUrl },
     colorIndex,
-    snapshots: selectSnapshots(database, { appId: id, chartId }, span),
+    snapshots: selectSnapshots(database, { appId: app.id, chartId }, span),
+    exclusionReason: getExclusionReason(app, chartId),
   });
   const competitorLines = selectCompetitors(database, appId).map((competitor) =>
     createLine(competitor, getCompetitorColorIndex(owner.colorIndex, competitor.position)),

@@ -1,3 +1,4 @@
+import { isSameDay } from "date-fns/isSameDay";
 import { StyleSheet, View } from "react-native";
 import { AppRow } from "../../../Components/AppRow";
 import { AppText } from "../../../Components/AppText";
@@ -14,6 +15,8 @@ export const MoverRow = ({ mover, now, onPress }: MoverRowProps) => {
   const change = getRankChange(mover.from, mover.to);
   const [fromRank, toRank] = [mover.from, mover.to].map(formatPosition);
   const [fromTime, toTime] = [mover.fromTakenAt, mover.toTakenAt].map((takenAt) => formatTimestamp(takenAt, now));
+  // After a date, a bare time would read as a time on that date.
+  const needsTodayLabel = isSameDay(mover.toTakenAt, now) && !isSameDay(mover.fromTakenAt, now);
   const accessibilityLabel = [
     mover.name,
     ...(mover.isTracked ? ["tracking"] : []),
@@ -37,7 +40,7 @@ export const MoverRow = ({ mover, now, onPress }: MoverRowProps) => {
           {fromRank} → {toRank}
         </AppText>
         <AppText variant="caption" color="secondaryText">
-          {fromTime} – {toTime}
+          {fromTime} – {needsTodayLabel ? `today ${toTime}` : toTime}
         </AppText>
       </View>
     </AppRow>

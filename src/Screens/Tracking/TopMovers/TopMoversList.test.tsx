@@ -3,7 +3,7 @@ import range from "lodash/range";
 import { advanceTime, openTab, press, renderApp } from "../../../../test/support/renderApp";
 import { createTestContext } from "../../../../test/support/TestContext";
 import { createTrackingScenario, trackCatalogApp } from "../../../../test/support/TrackingScenario";
-import { HOUR_MS } from "../../../Model/Time";
+import { DAY_MS, HOUR_MS } from "../../../Model/Time";
 
 const openTopMovers = async (fakes: Parameters<typeof renderApp>[0]) => {
   await renderApp(fakes);
@@ -22,6 +22,15 @@ test("a rising row has both ranks, both times, the chart and the tracking mark",
   expect(getSection("rising").getByRole("button", { name: /^Nimbus Weather, tracking, up 6,/ })).toHaveTextContent(
     /Tracking · 🇺🇸 Weather · iPhone#14 → #812:00 – 15:00/,
   );
+});
+
+test("a move since an earlier day says that it ended today", async () => {
+  const { fakes, moveTo } = await createTrackingScenario(14);
+  await moveTo(8, 14 * DAY_MS);
+
+  await openTopMovers(fakes);
+
+  expect(getSection("rising").getByText("Jan 10, 12:00 – today 12:00")).toBeVisible();
 });
 
 test("an app that left the chart falls to 100+ and reads Out", async () => {

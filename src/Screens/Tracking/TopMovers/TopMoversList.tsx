@@ -11,7 +11,7 @@ import type { StorePlatform } from "../../../Model/Platform";
 import { MOVE_DIRECTIONS, type Mover, type TopMovers } from "../../../Model/TopMovers";
 import type { TabProps } from "../../../Navigation/Routes";
 import { GAP } from "../../../Theme/Layout";
-import { RefreshBanner } from "../RefreshBanner";
+import { RefreshBanner } from "../../Shared/RefreshBanner";
 import { MoverSection } from "./MoverSection";
 import { TopMoversPlaceholder } from "./TopMoversPlaceholder";
 
@@ -32,7 +32,7 @@ export const TopMoversList = ({ platform }: { platform: StorePlatform | null }) 
   return (
     <PageScrollView refreshControl={<PullToRefresh refreshing={isRefreshing} onRefresh={startRefresh} />}>
       <View style={styles.content}>
-        {chartCount > 0 && <RefreshBanner lastUpdatedAt={movers.lastFetchedAt} now={now} onRetry={startRefresh} />}
+        {chartCount > 0 && <RefreshBanner lastUpdatedAt={movers.lastFetchedAt} />}
         {comparedChartCount === 0 ? (
           <TopMoversPlaceholder
             movers={movers}
@@ -60,6 +60,6 @@ export const TopMoversList = ({ platform }: { platform: StorePlatform | null }) 
 };
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: GAP },
   sections: { gap: GAP },
 });
