@@ -2,19 +2,22 @@ import { StackActions, useNavigationContainerRef, type NavigationContainerRef } 
 import pick from "lodash/pick";
 import { useEffect, useState } from "react";
 import type { Database } from "../Database/Database";
+import { selectSeriesStates } from "../Database/Series";
 import { selectTrackedApp } from "../Database/TrackedApps";
 import { useAppContext } from "../Hooks/useAppContext";
 import { getChartKey, type ChartId } from "../Model/Chart";
 import { parseDeepLink, type DeepLink } from "../Model/DeepLinks";
-import { listTrackedChartIds } from "../Model/TrackedApp";
+import { listHistoryChartIds } from "../Model/History/ChartChoice";
 import type { AppContext } from "../Services/AppContext";
 import type { RootRoutes } from "./Routes";
 
 type Navigation = NavigationContainerRef<RootRoutes>;
 
-const isTracked = (database: Database, appId: string, chartId: ChartId | undefined): boolean => {
+const hasHistory = (database: Database, appId: string, chartId: ChartId | undefined): boolean => {
   const app = selectTrackedApp(database, appId);
-  return app !== null && (!chartId || listTrackedChartIds(app).map(getChartKey).includes(getChartKey(chartId)));
+  if (!app) return false;
+  const chartKeys = listHistoryChartIds(app, selectSeriesStates(database, appId)).map(getChartKey);
+  return !chartId || chartKeys.includes(getChartKey(chartId));
 };
 
 /** Closes every modal first: iOS cannot reorder presented screens, so the target must not already be in the stack. */
@@ -40,7 +43,7 @@ const openLink = (navigation: Navigation, { database, widgetHost }: AppContext, 
     case "trackedApp": {
       const { appId, chartId } = link;
       showTab({ screen: "Tracking", params: { segment: "apps" } });
-      if (isTracked(database, appId, chartId)) return navigation.navigate("TrackedDetail", { appId, chartId });
+      if (hasHistory(database, appId, chartId)) return navigation.navigate("TrackedDetail", { appId, chartId });
       // App Detail can show any app in any chart, and offers to track it.
       return navigation.navigate("AppDetail", { appId, ...pick(chartId, "country", "platform", "list") });
     }
