@@ -30,7 +30,9 @@ test("a move since an earlier day says that it ended today", async () => {
 
   await openTopMovers(fakes);
 
-  expect(getSection("rising").getByText("Jan 10, 12:00 – today 12:00")).toBeVisible();
+  expect(getSection("rising").getByRole("button", { name: /^Nimbus Weather/ })).toHaveTextContent(
+    /Jan 10, 12:00 – today 12:00/,
+  );
 });
 
 test("an app that left the chart falls to 100+ and reads Out", async () => {
