@@ -14,7 +14,7 @@ import { Touchable } from "./Touchable";
 
 type AlertRowProps = {
   alert: StoredAlert;
-  /** When it fired, as the list words it. */
+  /** `alert.firedAt` in the format of the list. */
   timeLabel: string;
   /** Leads with the app's icon and name, for a list of several apps. */
   showsApp?: boolean;

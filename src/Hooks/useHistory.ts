@@ -11,7 +11,7 @@ import { listRankLines } from "../Services/Tracking/listRankLines";
 import { useNow } from "./useNow";
 import { useStoredData } from "./useStoredData";
 
-/** Each tick of the clock redraws the chart, and a shorter one would not move it by a visible amount. */
+/** Each update of `now` redraws the chart, and a shorter interval would not move it by a visible amount. */
 const CLOCK_INTERVAL_MS = 5 * MINUTE_MS;
 
 export const useSeriesStates = (appId: string): SeriesState[] =>

@@ -14,7 +14,7 @@ const MAX_PILL_WIDTH = 120;
 const CHARACTER_WIDTH = 6.5;
 
 /** The height that the pills add between the plot and the time labels. */
-export const MARKER_LANE_HEIGHT = PILL_HEIGHT + PILL_GAP;
+export const MARKER_ROW_HEIGHT = PILL_HEIGHT + PILL_GAP;
 
 type Pill = Marker & { left: number; width: number };
 

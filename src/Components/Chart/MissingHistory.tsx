@@ -13,7 +13,7 @@ type MissingHistoryProps = {
   onRefresh(): void;
 };
 
-/** Takes the space of the selection box and the chart while the range has no snapshot. */
+/** Replaces the selection box and the chart while the range has no snapshot. */
 export const MissingHistory = ({ isLoading, hasOlderHistory, dayCount, onRefresh }: MissingHistoryProps) => {
   const { height } = useChartSize();
   if (isLoading) {

@@ -4,7 +4,7 @@ import { AppText } from "../AppText";
 
 export const PLOT_LABEL_HEIGHT = 16;
 
-/** A small label at an absolute position in a chart. It scales little, since its neighbours do not move. */
+/** A small label at an absolute position in a chart. Font scaling is capped, since adjacent labels do not move. */
 export const PlotLabel = ({ style, ...props }: ComponentProps<typeof AppText>) => (
   <AppText
     variant="badge"

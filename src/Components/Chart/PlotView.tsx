@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { Marker } from "../../Model/History/Markers";
 import type { RankPlot } from "../../Model/History/RankPlot";
 import { describeSelection, findNearestTime } from "../../Model/History/Selection";
-import { ChangeMarkers, MARKER_LANE_HEIGHT } from "./ChangeMarkers";
+import { ChangeMarkers, MARKER_ROW_HEIGHT } from "./ChangeMarkers";
 import { PLOT_LABEL_HEIGHT } from "./PlotLabel";
 import { PlotNote } from "./PlotNote";
 import { createPlotScale, type PlotSize } from "./PlotScale";
@@ -39,10 +39,10 @@ export const PlotView = ({
   onSelect,
   highlightedAppId = null,
 }: PlotViewProps) => {
-  const markerLaneHeight = markers.length > 0 ? MARKER_LANE_HEIGHT : 0;
+  const markerRowHeight = markers.length > 0 ? MARKER_ROW_HEIGHT : 0;
   const plotSize = {
     width: size.width - PLOT_INSETS.left - PLOT_INSETS.right,
-    height: size.height - PLOT_INSETS.top - PLOT_INSETS.bottom - markerLaneHeight,
+    height: size.height - PLOT_INSETS.top - PLOT_INSETS.bottom - markerRowHeight,
   };
   const scale = createPlotScale(plot, plotSize);
   const dottedLines = plot.lines.filter(({ app }) => highlightedAppId === null || app.id === highlightedAppId);

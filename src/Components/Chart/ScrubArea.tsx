@@ -21,7 +21,7 @@ type ScrubAreaProps = {
 
 /**
  * Scrubs on a horizontal drag or after a short hold, and leaves a vertical drag to the scroll view around it.
- * The chart library's own scrub mode claims every touch, whatever its direction.
+ * The chart library's own scrub mode captures every touch, whatever its direction.
  */
 export const ScrubArea = ({ label, valueText, onScrub, onTap, onStep, style, children }: ScrubAreaProps) => {
   const createPan = () =>

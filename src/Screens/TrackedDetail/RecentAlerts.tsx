@@ -15,7 +15,7 @@ export const RecentAlerts = ({ appId, onShowChart }: RecentAlertsProps) => {
   const now = useNow();
   const markAlertsRead = useMarkAlertsRead(appId);
 
-  // On closing and not on opening, so that the unread marks and the banner stay for the visit.
+  // On unmount, so that the unread marks and the banner stay while the screen is open.
   useEffect(() => () => markAlertsRead(), [markAlertsRead]);
 
   return (

@@ -7,7 +7,7 @@ import { TrackedDetail } from "./TrackedDetail";
 export const TrackedDetailScreen = ({ navigation, route }: ModalProps<"TrackedDetail">) => {
   const { appId, chartId } = route.params;
   const app = useTrackedApp(appId);
-  // Held here because `TrackedDetail` unmounts with the deletion, which would drop the success callback.
+  // Called here because `TrackedDetail` unmounts with the deletion, which would drop the success callback.
   const untrackApp = useUntrackApp();
 
   if (!app) {

@@ -13,7 +13,7 @@ import { getSummaryCaption, type TrackingSummary } from "../../Model/TrackingSum
 import { GAP } from "../../Theme/Layout";
 import { useTheme } from "../../Theme/ThemeContext";
 
-const RANK_LINE_HEIGHT = 36;
+const RANK_ROW_HEIGHT = 36;
 /** The margins, the rank, its change and the refresh time, at the default text size. */
 const RESERVED_WIDTH = 285;
 
@@ -22,7 +22,7 @@ const useSparklineWidth = (): number => {
   return clamp(width - RESERVED_WIDTH * fontScale, 48, 220);
 };
 
-const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot[]; now: number }) => {
+const RankRow = ({ series, trend, now }: { series: SeriesState; trend: Snapshot[]; now: number }) => {
   const theme = useTheme();
   const sparklineWidth = useSparklineWidth();
   const change = getSeriesChange(series);
@@ -30,7 +30,7 @@ const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot
   const isUnchanged = change?.kind === "moved" && change.delta === 0;
   const hasTrend = trend.length > 1 && trend.some(({ rank }) => rank !== null);
   return (
-    <View style={styles.rankLine}>
+    <View style={styles.rankRow}>
       <View style={styles.rank}>
         <AppText variant="largeNumber" color={series.latest.rank === null ? "secondaryText" : "primary"} isTabular>
           {formatPosition(series.latest)}
@@ -41,14 +41,14 @@ const RankLine = ({ series, trend, now }: { series: SeriesState; trend: Snapshot
         {formatAge(series.refreshedAt, now)}
       </AppText>
       {hasTrend && (
-        <Sparkline snapshots={trend} color={theme.primary} width={sparklineWidth} height={RANK_LINE_HEIGHT} />
+        <Sparkline snapshots={trend} color={theme.primary} width={sparklineWidth} height={RANK_ROW_HEIGHT} />
       )}
     </View>
   );
 };
 
-const LoadingLine = () => (
-  <View style={[styles.rankLine, styles.loadingLine]}>
+const LoadingRow = () => (
+  <View style={[styles.rankRow, styles.loadingRow]}>
     <Skeleton width={72} height={26} radius={8} />
     <Skeleton width={useSparklineWidth()} height={14} />
   </View>
@@ -73,7 +73,7 @@ export const TrackedAppCard = ({ summary, now, isLoading }: TrackedAppCardProps)
             </AppText>
           </View>
         </View>
-        {isLoading ? <LoadingLine /> : bestSeries && <RankLine series={bestSeries} trend={trend} now={now} />}
+        {isLoading ? <LoadingRow /> : bestSeries && <RankRow series={bestSeries} trend={trend} now={now} />}
       </View>
     </Card>
   );
@@ -83,8 +83,8 @@ const styles = StyleSheet.create({
   content: { gap: 6, marginVertical: -2 },
   header: { flexDirection: "row", alignItems: "center", gap: GAP },
   headerText: { flex: 1 },
-  rankLine: { minHeight: RANK_LINE_HEIGHT, flexDirection: "row", alignItems: "center", gap: GAP },
-  loadingLine: { justifyContent: "space-between" },
+  rankRow: { minHeight: RANK_ROW_HEIGHT, flexDirection: "row", alignItems: "center", gap: GAP },
+  loadingRow: { justifyContent: "space-between" },
   rank: { flexDirection: "row", alignItems: "center", gap: 8 },
   age: { flex: 1, textAlign: "right" },
 });

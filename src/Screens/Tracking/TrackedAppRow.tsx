@@ -18,13 +18,13 @@ const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 export const TrackedAppRow = ({ summary, now, onPress, onDelete }: TrackedAppRowProps) => {
   const { app, bestSeries } = summary;
   const theme = useTheme();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const swipeableRef = useRef<SwipeableMethods>(null);
   const [isSwiped, setIsSwiped] = useState(false);
   // "Not in the top 100" would be premature while other charts are still loading.
   const isLoading = useIsLoadingRanks(app.id) && !bestSeries?.latest.rank;
 
   const closeAndDelete = () => {
-    swipeable.current?.close();
+    swipeableRef.current?.close();
     onDelete();
   };
 
@@ -44,7 +44,7 @@ export const TrackedAppRow = ({ summary, now, onPress, onDelete }: TrackedAppRow
   return (
     <View style={styles.row}>
       <Swipeable
-        ref={swipeable}
+        ref={swipeableRef}
         overshootRight={false}
         renderRightActions={renderDeleteAction}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
