@@ -9,8 +9,10 @@ const MAX_REPORT_BYTE_COUNT = 50_000_000;
 
 const DECIMAL_PATTERN = /^-?(\d{1,15}(\.\d{0,10})?|\.\d{1,10})$/;
 
-/** The columns that the app reads, and the form of their trimmed cells. */
-const COLUMNS: Record<keyof SalesRow, { name: string; pattern?: RegExp }> = {
+/** `pattern` is the form of a trimmed cell. */
+type Column = { name: string; pattern?: RegExp };
+
+const COLUMNS: Record<keyof SalesRow, Column> = {
   sku: { name: "SKU" },
   title: { name: "Title" },
   appleId: { name: "Apple Identifier" },
@@ -38,22 +40,38 @@ const decompressReport = (bytes: Uint8Array): string => {
   return new TextDecoder().decode(inflator.result);
 };
 
+const createCellReader = (headerNames: string[], { name, pattern }: Column) => {
+  const columnIndex = headerNames.indexOf(name);
+  if (columnIndex === -1) throw createReportError(`It has no “${name}” column.`);
+
+  return (cells: string[], lineNumber: number): string => {
+    const cell = cells[columnIndex]?.trim() ?? "";
+    if (pattern?.test(cell) === false) throw createReportError(`Line ${lineNumber} has no valid “${name}”.`);
+    return cell;
+  };
+};
+
 const createRowParser = (headerLine: string) => {
   const headerNames = headerLine.split("\t").map((name) => name.trim());
-  const missingColumn = Object.values(COLUMNS).find(({ name }) => !headerNames.includes(name));
-  if (missingColumn) throw createReportError(`It has no “${missingColumn.name}” column.`);
+  const cellReaders = mapValues(COLUMNS, (column) => createCellReader(headerNames, column));
 
   return (line: string, lineNumber: number): SalesRow => {
     const cells = line.split("\t");
     if (cells.length !== headerNames.length) {
       throw createReportError(`Line ${lineNumber} doesn't have ${headerNames.length} columns.`);
     }
-    const readCell = ({ name, pattern }: (typeof COLUMNS)[keyof SalesRow]): string => {
-      const cell = cells[headerNames.indexOf(name)]?.trim() ?? "";
-      if (pattern?.test(cell) === false) throw createReportError(`Line ${lineNumber} has no valid “${name}”.`);
-      return cell;
+    // An object literal, because assigning computed keys for each row is several times slower.
+    const row: SalesRow = {
+      sku: cellReaders.sku(cells, lineNumber),
+      title: cellReaders.title(cells, lineNumber),
+      appleId: cellReaders.appleId(cells, lineNumber),
+      parentSku: cellReaders.parentSku(cells, lineNumber),
+      productType: cellReaders.productType(cells, lineNumber),
+      units: cellReaders.units(cells, lineNumber),
+      unitProceeds: cellReaders.unitProceeds(cells, lineNumber),
+      currency: cellReaders.currency(cells, lineNumber),
+      country: cellReaders.country(cells, lineNumber),
     };
-    const row = mapValues(COLUMNS, readCell);
     if (row.currency === "" && Number(row.unitProceeds) !== 0) {
       throw createReportError(`Line ${lineNumber} has proceeds but no “${COLUMNS.currency.name}”.`);
     }
@@ -68,7 +86,11 @@ const createRowParser = (headerLine: string) => {
 export const parseReportText = (text: string): SalesRow[] => {
   const [headerLine = "", ...lines] = text.split(/\r\n?|\n/);
   const parseRow = createRowParser(headerLine);
-  return lines.flatMap((line, index) => (line.trim() === "" ? [] : [parseRow(line, index + 2)]));
+  const rows: SalesRow[] = [];
+  lines.forEach((line, index) => {
+    if (line.trim() !== "") rows.push(parseRow(line, index + 2));
+  });
+  return rows;
 };
 
 /** `bytes` is gzip of one or more members. */
