@@ -1,11 +1,9 @@
 import { useQuery } from "@tanstack/react-query";
+import { editNotificationPermission } from "../Services/Settings/NotificationPermission";
 import { useAppContext } from "./useAppContext";
 import { useServiceMutation } from "./useServiceMutation";
 
-/**
- * The permission, undefined until it is read, and again on returning from the system settings.
- * `enableNotifications` shows the system prompt, or opens the system settings once the prompt was answered.
- */
+/** `permission` is undefined until it is read, and is read again on returning from the system settings. */
 export const useNotificationPermission = () => {
   const { notifier } = useAppContext();
   const { data: permission, refetch } = useQuery({
@@ -13,9 +11,8 @@ export const useNotificationPermission = () => {
     queryFn: () => notifier.getPermission(),
     meta: { topics: ["tracking"] },
   });
-  const { mutate } = useServiceMutation(async ({ links }) => {
-    if ((await notifier.getPermission()) === "undetermined") await notifier.requestPermission();
-    else await links.openSystemSettings();
+  const { mutate } = useServiceMutation(async (context) => {
+    await editNotificationPermission(context);
     await refetch();
   });
   return { permission, enableNotifications: () => mutate() };

@@ -5,6 +5,7 @@ export const deviceStateSchema = z.object({
   recentSearches: z.array(z.string()),
   lastBrowsedChartKey: z.string().nullable(),
   lastBackgroundRunAt: z.number().nullable(),
+  hasPromptedForNotifications: z.boolean(),
 });
 
 export type DeviceState = z.infer<typeof deviceStateSchema>;
@@ -13,4 +14,5 @@ export const DEFAULT_DEVICE_STATE: DeviceState = {
   recentSearches: [],
   lastBrowsedChartKey: null,
   lastBackgroundRunAt: null,
+  hasPromptedForNotifications: false,
 };

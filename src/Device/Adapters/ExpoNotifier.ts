@@ -12,7 +12,7 @@ import type { NotificationPermission, Notifier } from "../Notifier";
 
 const CHANNEL_ID = "rank-alerts";
 
-/** Android 13 and later report "denied" before the first prompt, so `canAskAgain` identifies that state. */
+/** Android 13 and later report "denied" before the first prompt. `canAskAgain` is true until the second refusal. */
 const convertPermission = ({ status, canAskAgain }: NotificationPermissionsStatus): NotificationPermission => {
   if (status === "granted") return "granted";
   return canAskAgain ? "undetermined" : "denied";

@@ -15,6 +15,7 @@ import {
   type TrackingOptions,
 } from "../../Model/TrackedApp";
 import type { AppContext } from "../AppContext";
+import { requestPermissionOnce } from "../Settings/NotificationPermission";
 import { applyTrackingChange } from "./applyTrackingChange";
 import { getChartTargets } from "./ChartTargets";
 
@@ -39,10 +40,6 @@ export const updateTrackedApp = async (
   const app = requireTrackedApp(context, appId);
   const options = validateTrackingOptions({ ...app, ...changes });
   await applyTrackingChange(context, appId, () => upsertTrackedApp(context.database, { ...app, ...options }));
-};
-
-const requestPermissionOnce = async ({ notifier }: AppContext): Promise<void> => {
-  if ((await notifier.getPermission()) === "undetermined") await notifier.requestPermission();
 };
 
 /**
