@@ -31,6 +31,43 @@ test("connects over real HTTP with a picked key file", async ({ preview, page })
   }
 });
 
+test("connects with a reformatted paste, keeps the figures of a revoked key, and disconnects", async ({
+  preview,
+  page,
+}) => {
+  const api = createFakeSalesApi({ getNow: Date.now });
+  const credentials = generateSalesCredentials();
+  api.credentials = credentials;
+  const server = await serveOnLoopback(api);
+
+  try {
+    await preview.open("fresh", { salesUrl: server.url });
+    await preview.openTab("Sales");
+    await fillSalesForm(page, {
+      issuerId: ` ${credentials.issuerId.toUpperCase()} `,
+      keyId: credentials.keyId.toLowerCase(),
+      privateKey: `“${credentials.privateKey.replaceAll("--", "—").replaceAll("\n", "\\n")}”`,
+      vendorNumber: "8555 1234",
+    });
+    await preview.press("Connect");
+    await expect(page.getByLabel("Downloads: 300")).toBeVisible();
+
+    api.getFault = () => "unauthorized";
+    await preview.press("Sales options");
+    await preview.press(/Refresh/);
+    await expect(preview.getByText(/Credentials rejected/)).toBeVisible();
+    await expect(page.getByLabel("Downloads: 300")).toBeVisible();
+
+    await preview.press("Sales options");
+    await preview.press("Disconnect");
+    await expect(preview.getByText("Disconnect App Store Connect?")).toBeVisible();
+    await preview.press("Disconnect");
+    await expect(page.getByLabel("Issuer ID")).toHaveValue("");
+  } finally {
+    server.close();
+  }
+});
+
 test("connects a fresh install with the test credentials", async ({ preview, page }) => {
   await preview.open("fresh");
   await preview.openTab("Sales");

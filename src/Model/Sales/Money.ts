@@ -12,11 +12,17 @@ const formatZero = memoize((currency: string): string =>
 
 const countFractionDigits = (text: string): number => /\.(\d+)/.exec(text)?.[1]?.length ?? 0;
 
-/** "$4,318.20", "-€0.70". Never rounds: digits beyond the currency's minor unit are kept, as in "¥84.5". */
+/** Apple writes proceeds with two decimals, also in a currency that is usually shown without any. */
+const REPORT_FRACTION_DIGIT_COUNT = 2;
+
+/** "$4,318.20", "-€0.70", "¥84". Never rounds: a fraction of the minor unit is kept, as in "¥84.50". */
 export const formatMoney = ({ currency, amount }: Money): string => {
   const zeroText = formatZero(currency);
   const magnitude = new Big(amount).abs();
-  const fractionDigitCount = Math.max(countFractionDigits(zeroText), countFractionDigits(magnitude.toFixed()));
+  const usualDigitCount = countFractionDigits(zeroText);
+  const exactDigitCount = countFractionDigits(magnitude.toFixed());
+  const fractionDigitCount =
+    exactDigitCount > usualDigitCount ? Math.max(exactDigitCount, REPORT_FRACTION_DIGIT_COUNT) : usualDigitCount;
   const digits = magnitude
     .toFixed(fractionDigitCount)
     .replace(/^\d+/, (integerDigits) => integerDigits.replace(/\B(?=(\d{3})+$)/g, ","));

@@ -10,6 +10,7 @@ export const CredentialFields = ({ form }: { form: SalesConnectForm }) => (
       control={form.control}
       name="issuerId"
       label="Issuer ID"
+      placeholder="e.g. 1a2b3c4d-5e6f-7a8b-9c0d-1e2f3a4b5c6d"
       hint="In Users and Access › Integrations, above your keys."
       returnKeyType="next"
       submitBehavior="submit"
@@ -20,6 +21,7 @@ export const CredentialFields = ({ form }: { form: SalesConnectForm }) => (
       control={form.control}
       name="keyId"
       label="Key ID"
+      placeholder="e.g. AB12CD34EF"
       hint="Beside the key, and in the name of its file."
       autoCapitalize="characters"
       returnKeyType="next"
@@ -31,6 +33,7 @@ export const CredentialFields = ({ form }: { form: SalesConnectForm }) => (
       control={form.control}
       name="vendorNumber"
       label="Vendor number"
+      placeholder="e.g. 81234567"
       hint="At the top of Payments and Financial Reports."
       keyboardType="number-pad"
       returnKeyType="done"

@@ -1,6 +1,6 @@
 import type { SalesMetric } from "../../Model/Sales/Trend";
 
-/** `colorIndex` selects the series colour that the metric's card and chart wear. */
+/** `colorIndex` selects the series colour of the metric's card and chart. */
 export const METRIC_STYLES: Record<SalesMetric, { label: string; colorIndex: number }> = {
   downloads: { label: "Downloads", colorIndex: 0 },
   updates: { label: "Updates", colorIndex: 1 },

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "../../Components/AppText";
 import { Card } from "../../Components/Card";
 import { SelectionBox } from "../../Components/Chart/SelectionBox";
 import { PickerChip } from "../../Components/PickerChip";
@@ -35,20 +36,7 @@ export const TrendCard = ({ days, currencies }: TrendCardProps) => {
         value={metric}
         onChange={setChosenMetric}
       />
-      <View style={styles.selectionLine}>
-        <View style={styles.selection}>
-          {shownPoint && <SelectionBox label={formatReportWeekday(shownPoint.day)}>{shownPoint.label}</SelectionBox>}
-        </View>
-        {metric === "proceeds" && currencies.length > 1 && (
-          <PickerChip<string>
-            label="Currency"
-            fill="surfaceVariant"
-            options={currencies.map((value) => ({ value, label: value }))}
-            value={currency}
-            onChange={setChosenCurrency}
-          />
-        )}
-      </View>
+      {shownPoint && <SelectionBox label={formatReportWeekday(shownPoint.day)}>{shownPoint.label}</SelectionBox>}
       <TrendChart
         name={METRIC_STYLES[metric].label}
         points={points}
@@ -56,12 +44,23 @@ export const TrendCard = ({ days, currencies }: TrendCardProps) => {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
+      {metric === "proceeds" && currencies.length > 1 && (
+        <View style={styles.currencyRow}>
+          <AppText color="secondaryText">Currency</AppText>
+          <PickerChip<string>
+            label="Currency"
+            fill="surfaceVariant"
+            options={currencies.map((value) => ({ value, label: value }))}
+            value={currency}
+            onChange={setChosenCurrency}
+          />
+        </View>
+      )}
     </Card>
   );
 };
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingBottom: 6 },
-  selectionLine: { flexDirection: "row", alignItems: "center", gap: 8 },
-  selection: { flex: 1 },
+  currencyRow: { flexDirection: "row", alignItems: "center", justifyContent: "space-between", paddingBottom: 6 },
 });
