@@ -1,22 +1,20 @@
 import uniqueId from "lodash/uniqueId";
-import zip from "lodash/zip";
-import type { SnapshotColumns } from "../Model/Backup/BackupFormat";
-import type { SeriesId } from "../Model/Snapshot";
+import type { SeriesId, Snapshot } from "../Model/Snapshot";
 import { selectFirst, type Database } from "./Database";
 import { getSeriesParameters, SERIES_ROW_ID } from "./Series";
 
+type SnapshotTuple = [takenAt: number, rank: number | null, depth: number];
+
 /** Oldest first. SQLite builds one JSON text, so no row object crosses the native bridge. */
-export const selectSnapshotColumns = (database: Database, seriesId: SeriesId): SnapshotColumns => {
+export const selectAllSnapshots = (database: Database, seriesId: SeriesId): Snapshot[] => {
   // An aggregate always returns one row.
   const { json } = selectFirst(
     database,
-    `SELECT json_object(
-       'takenAt', json_group_array(taken_at), 'rank', json_group_array(rank), 'depth', json_group_array(depth)
-     ) AS json
+    `SELECT json_group_array(json_array(taken_at, rank, depth)) AS json
      FROM (SELECT * FROM snapshots WHERE series_id = ${SERIES_ROW_ID} ORDER BY taken_at)`,
     getSeriesParameters(seriesId),
   ) as { json: string };
-  return JSON.parse(json) as SnapshotColumns;
+  return (JSON.parse(json) as SnapshotTuple[]).map(([takenAt, rank, depth]) => ({ takenAt, rank, depth }));
 };
 
 export type SnapshotStaging = ReturnType<typeof createSnapshotStaging>;
@@ -35,23 +33,26 @@ export const createSnapshotStaging = (database: Database) => {
   );
 
   return {
-    stageSnapshots: (seriesId: SeriesId, { takenAt, rank, depth }: SnapshotColumns): void => {
+    stageSnapshots: (seriesId: SeriesId, snapshots: Snapshot[]): void => {
       database.execute(
         `INSERT OR IGNORE INTO ${tableName} SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-        [stagedSeriesIds.length, JSON.stringify(zip(takenAt, rank, depth))],
+        [stagedSeriesIds.length, JSON.stringify(snapshots.map(({ takenAt, rank, depth }) => [takenAt, rank, depth]))],
       );
       stagedSeriesIds.push(seriesId);
     },
 
-    /** Keeps a stored snapshot with the same time, and skips a series that has no row from `upsertSeries`. */
-    storeSnapshots: (): void =>
+    /**
+     * Stores the snapshots from `cutoff` on. Keeps a stored snapshot with the same time, and skips a series that has no
+     * row from `upsertSeries`.
+     */
+    storeSnapshots: (cutoff: number): void =>
       stagedSeriesIds.forEach((seriesId, seriesIndex) =>
         database.execute(
           `INSERT INTO snapshots (series_id, taken_at, rank, depth)
            SELECT series.id, taken_at, rank, depth FROM series CROSS JOIN ${tableName}
-           WHERE series.id = ${SERIES_ROW_ID} AND series_index = ?
+           WHERE series.id = ${SERIES_ROW_ID} AND series_index = ? AND taken_at >= ?
            ON CONFLICT DO NOTHING`,
-          [...getSeriesParameters(seriesId), seriesIndex],
+          [...getSeriesParameters(seriesId), seriesIndex, cutoff],
         ),
       ),
 

@@ -1,5 +1,6 @@
 import range from "lodash/range";
 import { BACKUP_FORMAT, BACKUP_VERSION, type BackupJson } from "../../src/Model/Backup/BackupFormat";
+import { encodeSnapshots } from "../../src/Model/Backup/SnapshotGroups";
 import { getChartKey } from "../../src/Model/Chart";
 import { MAX_TRACKED_COUNTRIES, TOP_COUNTRIES } from "../../src/Model/Country";
 import { HOUR_MS } from "../../src/Model/Time";
@@ -20,11 +21,13 @@ export const createSeriesJson = (
   chart: getChartKey(createChartId({ country })),
   refreshedAt: endAt,
   alerts: [],
-  snapshots: {
-    takenAt: ranks.map((_, index) => endAt - (ranks.length - 1 - index) * SNAPSHOT_INTERVAL_MS),
-    rank: ranks,
-    depth: ranks.map(() => 100),
-  },
+  snapshots: encodeSnapshots(
+    ranks.map((rank, index) => ({
+      takenAt: endAt - (ranks.length - 1 - index) * SNAPSHOT_INTERVAL_MS,
+      rank,
+      depth: 100,
+    })),
+  ),
 });
 
 /** Tracking on iPhone in the US unless `overrides` says otherwise. */

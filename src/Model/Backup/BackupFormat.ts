@@ -1,3 +1,4 @@
+import sum from "lodash/sum";
 import uniqBy from "lodash/uniqBy";
 import * as z from "zod";
 import { ALERT_KINDS } from "../Alert";
@@ -10,6 +11,7 @@ import { settingsSchema } from "../Settings";
 import { appIdSchema } from "../StoreApp";
 import { subtitleTextSchema } from "../Subtitle";
 import { MAX_COMPETITORS, TRACKED_COLOR_COUNT, trackingOptionsSchema } from "../TrackedApp";
+import { UNRANKED } from "./SnapshotGroups";
 
 export const BACKUP_FORMAT = "chartcrest-backup";
 export const BACKUP_VERSION = 1;
@@ -21,26 +23,25 @@ export const MAX_BACKUP_BYTE_COUNT = 100_000_000;
 const MIN_SNAPSHOT_TIMESTAMP = Date.UTC(2008, 0, 1);
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
-const isIntegerBetween = (value: unknown, min: number, max: number): boolean =>
-  typeof value === "number" && Number.isInteger(value) && value >= min && value <= max;
-
-const isRank = (value: unknown): boolean => isIntegerBetween(value, 1, MAX_CHART_DEPTH);
-
 const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
-const rankSchema = z.custom<number>(isRank);
+const rankSchema = z.int().min(1).max(MAX_CHART_DEPTH);
 
 /** `z.array` allocates for each element and copies the array, which is too slow for millions of values. */
-const createColumnSchema = <Value>(isValid: (value: unknown) => boolean) =>
-  z.custom<Value[]>((column) => Array.isArray(column) && column.every(isValid));
+const createIntegerArraySchema = (min: number, max: number) =>
+  z.custom<number[]>(
+    (values) =>
+      Array.isArray(values) && values.every((value) => Number.isInteger(value) && value >= min && value <= max),
+  );
 
-/** Three parallel arrays take a fraction of the memory of one object per snapshot. */
-const snapshotColumnsSchema = z
+const snapshotGroupSchema = z
   .object({
-    takenAt: createColumnSchema<number>((time) => isIntegerBetween(time, MIN_SNAPSHOT_TIMESTAMP, MAX_TIMESTAMP)),
-    rank: createColumnSchema<number | null>((rank) => rank === null || isRank(rank)),
-    depth: createColumnSchema<number>(isRank),
+    depth: rankSchema,
+    timeDeltas: createIntegerArraySchema(1, MAX_TIMESTAMP).refine(
+      (timeDeltas) => (timeDeltas[0] ?? 0) >= MIN_SNAPSHOT_TIMESTAMP && sum(timeDeltas) <= MAX_TIMESTAMP,
+    ),
+    ranks: createIntegerArraySchema(UNRANKED, MAX_CHART_DEPTH),
   })
-  .refine(({ takenAt, rank, depth }) => rank.length === takenAt.length && depth.length === takenAt.length);
+  .refine(({ timeDeltas, ranks }) => ranks.length === timeDeltas.length);
 
 const alertSchema = z.object({
   kind: z.enum(ALERT_KINDS),
@@ -57,7 +58,7 @@ const seriesSchema = z.object({
   chart: chartKeySchema,
   refreshedAt: timestampSchema,
   alerts: z.array(alertSchema),
-  snapshots: snapshotColumnsSchema,
+  snapshots: z.array(snapshotGroupSchema),
 });
 
 const trackingSchema = trackingOptionsSchema.extend({
@@ -89,7 +90,6 @@ const appSchema = z.object({
 
 export type BackupApp = z.output<typeof appSchema>;
 export type BackupTracking = z.output<typeof trackingSchema>;
-export type SnapshotColumns = z.output<typeof snapshotColumnsSchema>;
 
 /** True when the ids are unique and every competitor is another app in `apps`. */
 const hasValidReferences = (apps: BackupApp[]): boolean => {

@@ -14,8 +14,11 @@ export type DataSummary = {
   firstTakenAt: number | null;
 };
 
+const listSnapshotGroups = (apps: BackupApp[]) =>
+  apps.flatMap((app) => app.series).flatMap((series) => series.snapshots);
+
 export const countSnapshots = (apps: BackupApp[]): number =>
-  sumBy(apps, (app) => sumBy(app.series, ({ snapshots }) => snapshots.takenAt.length));
+  sumBy(listSnapshotGroups(apps), ({ ranks }) => ranks.length);
 
 export const summarizeBackup = ({ apps, subtitles }: Backup): DataSummary => {
   const seriesList = apps.flatMap((app) => app.series);
@@ -27,6 +30,6 @@ export const summarizeBackup = ({ apps, subtitles }: Backup): DataSummary => {
     // The events of one move count once, as in the Alerts list.
     alertCount: sumBy(seriesList, ({ alerts }) => new Set(alerts.map(({ firedAt }) => firedAt)).size),
     subtitleCount: subtitles.length,
-    firstTakenAt: min(seriesList.map(({ snapshots }) => min(snapshots.takenAt))) ?? null,
+    firstTakenAt: min(listSnapshotGroups(apps).map(({ timeDeltas }) => timeDeltas[0])) ?? null,
   };
 };

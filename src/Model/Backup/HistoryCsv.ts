@@ -22,22 +22,31 @@ const COLUMN_NAMES = [
 // Papa Parse's default pattern misses a formula that follows whitespace or contains a line break.
 const FORMULA_PATTERN = /^\s*[=+\-@]|^[\t\r]/;
 
-/** "2027-01-10 08:12:00". Spreadsheets parse this as a date, but not the ISO form with "T" and "Z". */
-const formatUtcTime = (timestamp: number): string => new Date(timestamp).toISOString().slice(0, 19).replace("T", " ");
+const LINE_BREAK = "\r\n";
 
-/** One row per snapshot, with an empty rank when unranked. Without the byte order mark Excel does not assume UTF-8. */
-export const formatHistoryCsv = (app: StoreApp, seriesList: { chartId: ChartId; snapshots: Snapshot[] }[]): string => {
-  const rows = seriesList.flatMap(({ chartId, snapshots }) => {
-    const seriesCells = [
-      app.name,
-      app.id,
-      chartId.country,
-      getCountryName(chartId.country),
-      PLATFORM_NAMES[chartId.platform],
-      getCategoryName(chartId.categoryId),
-      LIST_NAMES[chartId.list],
-    ];
-    return snapshots.map(({ takenAt, rank, depth }) => [formatUtcTime(takenAt), ...seriesCells, rank, depth]);
-  });
-  return Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMN_NAMES, ...rows], { escapeFormulae: FORMULA_PATTERN });
+/** Without the byte order mark Excel does not assume UTF-8. */
+export const CSV_HEADER = Papa.BYTE_ORDER_MARK + Papa.unparse([COLUMN_NAMES]);
+
+/** "2027-01-10 08:12:00". Spreadsheets parse this as a date, but not the ISO form with "T" and "Z". */
+const formatUtcTime = (timestamp: number): string => {
+  const isoText = new Date(timestamp).toISOString();
+  return `${isoText.slice(0, 10)} ${isoText.slice(11, 19)}`;
+};
+
+/** One row per snapshot, each after a line break, with an empty rank when unranked. */
+export const formatCsvRows = (app: StoreApp, chartId: ChartId, snapshots: Snapshot[]): string => {
+  const seriesCells = [
+    app.name,
+    app.id,
+    chartId.country,
+    getCountryName(chartId.country),
+    PLATFORM_NAMES[chartId.platform],
+    getCategoryName(chartId.categoryId),
+    LIST_NAMES[chartId.list],
+  ];
+  // Escaped once for all rows. The other cells are times and numbers, which need no escaping.
+  const seriesText = Papa.unparse([seriesCells], { escapeFormulae: FORMULA_PATTERN });
+  return snapshots
+    .map(({ takenAt, rank, depth }) => `${LINE_BREAK}${formatUtcTime(takenAt)},${seriesText},${rank ?? ""},${depth}`)
+    .join("");
 };

@@ -99,7 +99,7 @@ test("a restore on a new phone offers to allow notifications", async () => {
   expect(fakes.notifier.permission).toBe("granted");
 });
 
-test("the switch leaves the settings alone", async () => {
+test("keeps the phone's settings when the switch is turned off", async () => {
   const { context, chooseFile } = await openBackup();
   await chooseFile(VERSION_1_TEXT);
 
@@ -108,6 +108,16 @@ test("the switch leaves the settings alone", async () => {
 
   await screen.findByText("Backup restored");
   expect(context.settings.getState().appearance).toBe("system");
+});
+
+test("keeps the settings of a phone that already tracks an app by default", async () => {
+  const { context, chooseFile } = await openBackup(createBackupText([createAppJson("1")]));
+  await chooseFile(VERSION_1_TEXT);
+
+  await press("Restore");
+
+  await screen.findByText("Backup restored");
+  expect(context.settings.getState().refreshHours).toBe(3);
 });
 
 test("names the countries that pass the limit before the restore", async () => {

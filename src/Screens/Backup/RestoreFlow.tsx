@@ -10,6 +10,7 @@ import { ListSection, SwitchRow } from "../../Components/List";
 import { PageScrollView } from "../../Components/Page";
 import { useRestore, useTrackingMerges, type BackupFile } from "../../Hooks/useBackup";
 import { useShowToast } from "../../Hooks/useShowToast";
+import { useTrackedApps } from "../../Hooks/useTrackedApps";
 import { describeError } from "../../Model/Errors";
 import { formatByteCount, joinCaption } from "../../Model/Format";
 import { DataSummaryView } from "./DataSummaryView";
@@ -25,7 +26,8 @@ export const RestoreFlow = ({ file, onCancel, onOpenTracking }: RestoreFlowProps
   const { startRestore, stopRestore, progress, result, error } = useRestore(file.backup);
   const merges = useTrackingMerges(file.backup);
   const showToast = useShowToast();
-  const [restoresSettings, setRestoresSettings] = useState(true);
+  // A phone that is already in use can have newer settings than the file.
+  const [restoresSettings, setRestoresSettings] = useState(useTrackedApps().length === 0);
 
   // A closed screen could not report a failure.
   usePreventRemove(progress !== null, () => showToast("Wait for the restore to finish, or stop it."));

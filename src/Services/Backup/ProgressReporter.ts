@@ -1,11 +1,10 @@
+import { yieldToEventLoop } from "./yieldToEventLoop";
+
 export type SnapshotProgress = { completedCount: number; totalCount: number };
 
 export type ProgressListener = (progress: SnapshotProgress) => void;
 
 const CHUNK_SNAPSHOT_COUNT = 10_000;
-
-/** A timer and not a microtask, so that React renders and touches are handled. */
-const yieldToEventLoop = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 /**
  * Returns the function that counts processed snapshots. After each chunk, and at `totalCount`, it calls `onProgress`

@@ -4,7 +4,7 @@ import sortBy from "lodash/sortBy";
 import { selectAlertEvents } from "../../Database/AlertEvents";
 import { selectAppChanges } from "../../Database/AppChanges";
 import { selectApps } from "../../Database/Apps";
-import { selectSnapshotColumns } from "../../Database/BulkSnapshots";
+import { selectAllSnapshots } from "../../Database/BulkSnapshots";
 import { selectCompetitors } from "../../Database/CompetitorLinks";
 import type { Database } from "../../Database/Database";
 import { selectDataSummary } from "../../Database/DataSummary";
@@ -19,6 +19,7 @@ import {
   type BackupJson,
   type BackupTracking,
 } from "../../Model/Backup/BackupFormat";
+import { encodeSnapshots } from "../../Model/Backup/SnapshotGroups";
 import { getChartKey, parseChartKey } from "../../Model/Chart";
 import { UserError } from "../../Model/Errors";
 import { formatByteCount } from "../../Model/Format";
@@ -54,7 +55,7 @@ const readAppsWithoutSnapshots = (database: Database): AppJson[] => {
       chart: chartKey,
       refreshedAt,
       alerts: (alertsByChartKey[chartKey] ?? []).map(convertAlert),
-      snapshots: { takenAt: [], rank: [], depth: [] },
+      snapshots: [],
     }));
     return {
       ...app,
@@ -81,8 +82,9 @@ export const createBackup = async (context: AppContext, onProgress?: ProgressLis
   const reportProgress = createProgressReporter(selectDataSummary(database).snapshotCount, onProgress);
   for (const app of backup.apps) {
     for (const series of app.series) {
-      series.snapshots = selectSnapshotColumns(database, { appId: app.id, chartId: parseChartKey(series.chart) });
-      await reportProgress(series.snapshots.takenAt.length);
+      const snapshots = selectAllSnapshots(database, { appId: app.id, chartId: parseChartKey(series.chart) });
+      series.snapshots = encodeSnapshots(snapshots);
+      await reportProgress(snapshots.length);
     }
   }
   return JSON.stringify(backup);

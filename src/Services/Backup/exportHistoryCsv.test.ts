@@ -1,7 +1,7 @@
 import Papa from "papaparse";
 import { createAppJson, createBackupText, createSeriesJson } from "../../../test/fakes/BackupFiles";
 import { restoreText } from "../../../test/support/BackupScenario";
-import { createTestContext } from "../../../test/support/TestContext";
+import { createTestContext, runUntilSettled } from "../../../test/support/TestContext";
 import { exportHistoryCsv } from "./exportHistoryCsv";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
@@ -15,7 +15,7 @@ const createContextWithApp = async (name: string, series = [createSeriesJson([nu
 test("writes UTF-8 with a byte order mark, bare numbers and an empty rank when unranked", async () => {
   const { context, files } = await createContextWithApp("こつこつ家計簿");
 
-  await exportHistoryCsv(context, "101");
+  await runUntilSettled(exportHistoryCsv(context, "101"));
 
   expect(files.sharedFiles[0].content.split("\r\n")).toEqual([
     "\uFEFFTime (UTC),App,App ID,Country code,Country,Platform,Category,List,Rank,Chart depth",
@@ -35,7 +35,7 @@ test.each([
 ])("the name %j is the text cell %j", async (name, expectedCell) => {
   const { context, files } = await createContextWithApp(name);
 
-  await exportHistoryCsv(context, "101");
+  await runUntilSettled(exportHistoryCsv(context, "101"));
 
   expect(Papa.parse<string[]>(files.sharedFiles[0].content).data[1][1]).toBe(expectedCell);
 });
@@ -47,7 +47,7 @@ test.each([
 ])("the file for %j is named %s", async (name, expectedFileName) => {
   const { context, files } = await createContextWithApp(name);
 
-  await exportHistoryCsv(context, "101");
+  await runUntilSettled(exportHistoryCsv(context, "101"));
 
   expect(files.sharedFiles[0].fileUri).toBe(`file:///cache/${expectedFileName}`);
 });
@@ -55,7 +55,7 @@ test.each([
 test("deletes the temporary file after sharing", async () => {
   const { context, files } = await createContextWithApp("Nimbus");
 
-  await exportHistoryCsv(context, "101");
+  await runUntilSettled(exportHistoryCsv(context, "101"));
 
   expect(files.temporaryFiles.size).toBe(0);
 });
@@ -64,7 +64,7 @@ test("deletes the temporary file when sharing fails", async () => {
   const { context, files } = await createContextWithApp("Nimbus");
   files.shareFile = () => Promise.reject(new Error("Share sheet failed"));
 
-  await expect(exportHistoryCsv(context, "101")).rejects.toThrow("Share sheet failed");
+  await expect(runUntilSettled(exportHistoryCsv(context, "101"))).rejects.toThrow("Share sheet failed");
 
   expect(files.temporaryFiles.size).toBe(0);
 });
@@ -72,5 +72,5 @@ test("deletes the temporary file when sharing fails", async () => {
 test("refuses an app without history", async () => {
   const { context } = await createContextWithApp("Nimbus", []);
 
-  await expect(exportHistoryCsv(context, "101")).rejects.toThrow("There is no history to export yet.");
+  await expect(runUntilSettled(exportHistoryCsv(context, "101"))).rejects.toThrow("There is no history to export yet.");
 });

@@ -1,12 +1,13 @@
 import kebabCase from "lodash/kebabCase";
 import truncate from "lodash/truncate";
 import { selectApp } from "../../Database/Apps";
+import { selectAllSnapshots } from "../../Database/BulkSnapshots";
 import { selectSeriesStates } from "../../Database/Series";
-import { selectSnapshots } from "../../Database/Snapshots";
-import { formatHistoryCsv } from "../../Model/Backup/HistoryCsv";
+import { CSV_HEADER, formatCsvRows } from "../../Model/Backup/HistoryCsv";
 import { UserError } from "../../Model/Errors";
 import type { AppContext } from "../AppContext";
 import { shareTextFile } from "./shareTextFile";
+import { yieldToEventLoop } from "./yieldToEventLoop";
 
 const MAX_FILE_NAME_PREFIX_LENGTH = 30;
 
@@ -14,17 +15,20 @@ const MAX_FILE_NAME_PREFIX_LENGTH = 30;
 export const exportHistoryCsv = async (context: AppContext, appId: string): Promise<void> => {
   const { database } = context;
   const app = selectApp(database, appId);
-  const seriesList = selectSeriesStates(database, appId).map(({ chartId }) => ({
-    chartId,
-    snapshots: selectSnapshots(database, { appId, chartId }),
-  }));
-  if (!app || seriesList.length === 0) throw new UserError("There is no history to export yet.");
+  const seriesStates = selectSeriesStates(database, appId);
+  if (!app || seriesStates.length === 0) throw new UserError("There is no history to export yet.");
+
+  const textParts = [CSV_HEADER];
+  for (const { chartId } of seriesStates) {
+    await yieldToEventLoop();
+    textParts.push(formatCsvRows(app, chartId, selectAllSnapshots(database, { appId, chartId })));
+  }
 
   const fileNamePrefix = truncate(app.name, { length: MAX_FILE_NAME_PREFIX_LENGTH, omission: "" });
   await shareTextFile(context, {
     baseName: kebabCase(`${fileNamePrefix} ranks`),
     extension: "csv",
     mimeType: "text/csv",
-    text: formatHistoryCsv(app, seriesList),
+    text: textParts.join(""),
   });
 };

@@ -35,24 +35,37 @@ const storeTracking = (database: Database, { app, addedLinks }: TrackingMerge): 
   addedLinks.forEach(({ appId, position }) => insertCompetitorLink(database, app.id, appId, position));
 };
 
-const storeSeriesAndEvents = (database: Database, app: BackupApp): void => {
-  app.changes.forEach((change) => insertAppChange(database, app.id, change));
+const storeSeriesAndEvents = (database: Database, app: BackupApp, cutoff: number): void => {
+  for (const change of app.changes) {
+    if (change.changedAt >= cutoff) insertAppChange(database, app.id, change);
+  }
   for (const { chart, refreshedAt, alerts } of app.series) {
+    if (refreshedAt < cutoff) continue;
     const seriesId = { appId: app.id, chartId: chart };
     upsertSeries(database, seriesId, refreshedAt);
-    alerts.forEach((alert) => insertAlertEvent(database, { ...seriesId, ...alert }));
+    for (const alert of alerts) {
+      if (alert.firedAt >= cutoff) insertAlertEvent(database, { ...seriesId, ...alert });
+    }
   }
 };
 
-/** Merges `backup`, whose snapshots are in `staging`, in one synchronous transaction. */
-export const mergeBackup = (database: Database, backup: Backup, staging: SnapshotStaging): MergeCounts =>
+/**
+ * Merges `backup`, whose snapshots are in `staging`, in one synchronous transaction. History before `cutoff` is
+ * skipped, since the next refresh would prune it.
+ */
+export const mergeBackup = (
+  database: Database,
+  backup: Backup,
+  staging: SnapshotStaging,
+  cutoff: number,
+): MergeCounts =>
   runInTransaction(database, () => {
     const before = selectDataSummary(database);
     const { apps, trackingMerges } = getMergePlan(database, backup);
     storeListings(database, apps);
     trackingMerges.forEach((merge) => storeTracking(database, merge));
-    apps.forEach((app) => storeSeriesAndEvents(database, app));
-    staging.storeSnapshots();
+    apps.forEach((app) => storeSeriesAndEvents(database, app, cutoff));
+    staging.storeSnapshots(cutoff);
     for (const subtitle of backup.subtitles) {
       if (!selectSubtitle(database, subtitle.appId, subtitle.country)) upsertSubtitle(database, subtitle);
     }

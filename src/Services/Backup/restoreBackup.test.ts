@@ -18,8 +18,9 @@ import { selectCompetitors } from "../../Database/CompetitorLinks";
 import { selectSnapshots } from "../../Database/Snapshots";
 import { selectAllSubtitles, upsertSubtitle } from "../../Database/Subtitles";
 import { selectTrackedApp } from "../../Database/TrackedApps";
-import { DAY_MS } from "../../Model/Time";
+import { DAY_MS, HOUR_MS } from "../../Model/Time";
 import { deliverPendingAlerts } from "../Tracking/Alerts";
+import { pruneHistory } from "../Tracking/pruneHistory";
 import { untrackApp } from "../Tracking/TrackedApps";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
@@ -134,6 +135,43 @@ describe("merging into existing data", () => {
     await restoreText(context, VERSION_1_TEXT, { restoresSettings: false });
 
     expect(context.settings.getState().refreshHours).toBe(3);
+  });
+});
+
+describe("history at the 365-day limit", () => {
+  // The ranks are three hours apart, so the second one is exactly 365 days old.
+  const series = [createSeriesJson([60, 30, 8], NOW - 365 * DAY_MS + 3 * HOUR_MS)];
+  const text = createBackupText([createAppJson("1", { series })]);
+
+  test("restores and counts only the snapshots within the limit", async () => {
+    const { context } = await createTestContext();
+
+    const result = await restoreText(context, text);
+
+    const snapshots = selectSnapshots(context.database, { appId: "1", chartId: createChartId() });
+    expect(snapshots.map(({ rank }) => rank)).toEqual([30, 8]);
+    expect(result?.addedSnapshotCount).toBe(2);
+  });
+
+  test("a second restore adds nothing that a refresh has pruned", async () => {
+    const { context, fakes } = await createTestContext();
+    await restoreText(context, text);
+    fakes.clock.advance(HOUR_MS);
+    pruneHistory(context);
+
+    const result = await restoreText(context, text);
+
+    expect(result?.addedSnapshotCount).toBe(0);
+  });
+
+  test("a file whose history has all expired restores its apps and no alert or marker", async () => {
+    const { context, fakes } = await createTestContext();
+    fakes.clock.advance(366 * DAY_MS);
+
+    await restoreText(context, VERSION_1_TEXT);
+
+    const expectedData = { trackedApps: [{ app_id: "1000000101" }], series: [], alerts: [], appChanges: [] };
+    expect(dumpUserData(context)).toMatchObject(expectedData);
   });
 });
 

@@ -1,7 +1,8 @@
 import { createSnapshotStaging } from "../../Database/BulkSnapshots";
-import type { Database } from "../../Database/Database";
 import type { Backup } from "../../Model/Backup/BackupFormat";
 import { countSnapshots } from "../../Model/Backup/BackupSummary";
+import { decodeSnapshots } from "../../Model/Backup/SnapshotGroups";
+import { HISTORY_RETENTION_MS } from "../../Model/Snapshot";
 import type { AppContext } from "../AppContext";
 import { mergeBackup, type MergeCounts } from "./mergeBackup";
 import { createProgressReporter, type ProgressListener } from "./ProgressReporter";
@@ -14,7 +15,7 @@ export type RestoreResult = MergeCounts & {
 };
 
 const stageAndMerge = async (
-  database: Database,
+  { database, clock }: AppContext,
   backup: Backup,
   { signal, onProgress }: RestoreOptions,
 ): Promise<MergeCounts | null> => {
@@ -22,13 +23,14 @@ const stageAndMerge = async (
   const staging = createSnapshotStaging(database);
   try {
     for (const app of backup.apps) {
-      for (const { chart, snapshots } of app.series) {
-        staging.stageSnapshots({ appId: app.id, chartId: chart }, snapshots);
-        await reportProgress(snapshots.takenAt.length);
+      for (const series of app.series) {
+        const snapshots = decodeSnapshots(series.snapshots);
+        staging.stageSnapshots({ appId: app.id, chartId: series.chart }, snapshots);
+        await reportProgress(snapshots.length);
         if (signal?.aborted) return null;
       }
     }
-    return mergeBackup(database, backup, staging);
+    return mergeBackup(database, backup, staging, clock.getNow() - HISTORY_RETENTION_MS);
   } finally {
     staging.dropTable();
   }
@@ -36,11 +38,12 @@ const stageAndMerge = async (
 
 /** Adds `backup` to the stored data. Resolves to null when `signal` aborts it; that, or an error, changes nothing. */
 export const restoreBackup = async (
-  { database, settings, dataChanges }: AppContext,
+  context: AppContext,
   backup: Backup,
   options: RestoreOptions,
 ): Promise<RestoreResult | null> => {
-  const counts = await stageAndMerge(database, backup, options);
+  const { settings, dataChanges } = context;
+  const counts = await stageAndMerge(context, backup, options);
   if (!counts) return null;
   dataChanges.notify("tracking");
   dataChanges.notify("subtitles");
