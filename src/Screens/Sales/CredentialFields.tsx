@@ -10,7 +10,7 @@ export const CredentialFields = ({ form }: { form: SalesConnectForm }) => (
       control={form.control}
       name="issuerId"
       label="Issuer ID"
-      placeholder="e.g. 1a2b3c4d-5e6f-7a8b-9c0d-1e2f3a4b5c6d"
+      placeholder="e.g. 1a2b3c4d-5e6f-7a8b-…"
       hint="In Users and Access › Integrations, above your keys."
       returnKeyType="next"
       submitBehavior="submit"
