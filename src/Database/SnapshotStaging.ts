@@ -1,21 +1,8 @@
 import uniqueId from "lodash/uniqueId";
 import type { SeriesId, Snapshot } from "../Model/Snapshot";
-import { selectFirst, type Database } from "./Database";
+import type { Database } from "./Database";
 import { getSeriesParameters, SERIES_ROW_ID } from "./Series";
-
-type SnapshotTuple = [takenAt: number, rank: number | null, depth: number];
-
-/** Oldest first. SQLite builds one JSON text, so no row object crosses the native bridge. */
-export const selectAllSnapshots = (database: Database, seriesId: SeriesId): Snapshot[] => {
-  // An aggregate always returns one row.
-  const { json } = selectFirst(
-    database,
-    `SELECT json_group_array(json_array(taken_at, rank, depth)) AS json
-     FROM (SELECT * FROM snapshots WHERE series_id = ${SERIES_ROW_ID} ORDER BY taken_at)`,
-    getSeriesParameters(seriesId),
-  ) as { json: string };
-  return (JSON.parse(json) as SnapshotTuple[]).map(([takenAt, rank, depth]) => ({ takenAt, rank, depth }));
-};
+import { serializeSnapshots } from "./Snapshots";
 
 export type SnapshotStaging = ReturnType<typeof createSnapshotStaging>;
 
@@ -36,7 +23,7 @@ export const createSnapshotStaging = (database: Database) => {
     stageSnapshots: (seriesId: SeriesId, snapshots: Snapshot[]): void => {
       database.execute(
         `INSERT OR IGNORE INTO ${tableName} SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-        [stagedSeriesIds.length, JSON.stringify(snapshots.map(({ takenAt, rank, depth }) => [takenAt, rank, depth]))],
+        [stagedSeriesIds.length, serializeSnapshots(snapshots)],
       );
       stagedSeriesIds.push(seriesId);
     },

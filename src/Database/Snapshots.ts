@@ -10,6 +10,12 @@ const END_OF_TIME = Number.MAX_SAFE_INTEGER;
 
 const SELECT_SNAPSHOTS = `SELECT taken_at AS takenAt, rank, depth FROM snapshots WHERE series_id = ${SERIES_ROW_ID}`;
 
+type SnapshotTuple = [takenAt: number, rank: number | null, depth: number];
+
+/** A JSON array of `SnapshotTuple`, to bind to `json_each`. */
+export const serializeSnapshots = (snapshots: readonly Snapshot[]): string =>
+  JSON.stringify(snapshots.map(({ takenAt, rank, depth }): SnapshotTuple => [takenAt, rank, depth]));
+
 /**
  * Requires the row from `insertApp`. Creates the series, advances its refresh time to the newest snapshot, and keeps
  * an existing snapshot with the same time. One statement inserts all of `snapshots`, so it suits bulk loads.
@@ -22,24 +28,25 @@ export const insertSnapshots = (database: Database, seriesId: SeriesId, snapshot
     `INSERT INTO snapshots (series_id, taken_at, rank, depth)
      SELECT ${SERIES_ROW_ID}, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
      ON CONFLICT DO NOTHING`,
-    [
-      ...getSeriesParameters(seriesId),
-      JSON.stringify(snapshots.map(({ takenAt, rank, depth }) => [takenAt, rank, depth])),
-    ],
+    [...getSeriesParameters(seriesId), serializeSnapshots(snapshots)],
   );
 };
 
-/** Oldest first. Both bounds are inclusive. */
+/** Oldest first. Both bounds are inclusive. SQLite builds one JSON text, which is faster than a row each. */
 export const selectSnapshots = (
   database: Database,
   seriesId: SeriesId,
   { from = 0, to = END_OF_TIME } = {},
-): Snapshot[] =>
-  database.selectAll<Snapshot>(`${SELECT_SNAPSHOTS} AND taken_at BETWEEN ? AND ? ORDER BY taken_at`, [
-    ...getSeriesParameters(seriesId),
-    from,
-    to,
-  ]);
+): Snapshot[] => {
+  // An aggregate always returns one row.
+  const { json } = selectFirst(
+    database,
+    `SELECT json_group_array(json_array(takenAt, rank, depth)) AS json
+     FROM (${SELECT_SNAPSHOTS} AND taken_at BETWEEN ? AND ? ORDER BY taken_at)`,
+    [...getSeriesParameters(seriesId), from, to],
+  ) as { json: string };
+  return (JSON.parse(json) as SnapshotTuple[]).map(([takenAt, rank, depth]) => ({ takenAt, rank, depth }));
+};
 
 /** The newest snapshot at or before `to`. */
 export const selectLatestSnapshot = (database: Database, seriesId: SeriesId, to = END_OF_TIME): Snapshot | null =>

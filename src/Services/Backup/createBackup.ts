@@ -4,11 +4,11 @@ import sortBy from "lodash/sortBy";
 import { selectAlertEvents } from "../../Database/AlertEvents";
 import { selectAppChanges } from "../../Database/AppChanges";
 import { selectApps } from "../../Database/Apps";
-import { selectAllSnapshots } from "../../Database/BulkSnapshots";
 import { selectCompetitors } from "../../Database/CompetitorLinks";
 import type { Database } from "../../Database/Database";
 import { selectDataSummary } from "../../Database/DataSummary";
 import { selectRefreshTimes } from "../../Database/Series";
+import { selectSnapshots } from "../../Database/Snapshots";
 import { selectAllSubtitles } from "../../Database/Subtitles";
 import { selectTrackedApps } from "../../Database/TrackedApps";
 import type { StoredAlert } from "../../Model/Alert";
@@ -82,7 +82,7 @@ export const createBackup = async (context: AppContext, onProgress?: ProgressLis
   const reportProgress = createProgressReporter(selectDataSummary(database).snapshotCount, onProgress);
   for (const app of backup.apps) {
     for (const series of app.series) {
-      const snapshots = selectAllSnapshots(database, { appId: app.id, chartId: parseChartKey(series.chart) });
+      const snapshots = selectSnapshots(database, { appId: app.id, chartId: parseChartKey(series.chart) });
       series.snapshots = encodeSnapshots(snapshots);
       await reportProgress(snapshots.length);
     }

@@ -1,8 +1,8 @@
 import kebabCase from "lodash/kebabCase";
 import truncate from "lodash/truncate";
 import { selectApp } from "../../Database/Apps";
-import { selectAllSnapshots } from "../../Database/BulkSnapshots";
 import { selectSeriesStates } from "../../Database/Series";
+import { selectSnapshots } from "../../Database/Snapshots";
 import { CSV_HEADER, formatCsvRows } from "../../Model/Backup/HistoryCsv";
 import { UserError } from "../../Model/Errors";
 import type { AppContext } from "../AppContext";
@@ -21,7 +21,7 @@ export const exportHistoryCsv = async (context: AppContext, appId: string): Prom
   const textParts = [CSV_HEADER];
   for (const { chartId } of seriesStates) {
     await yieldToEventLoop();
-    textParts.push(formatCsvRows(app, chartId, selectAllSnapshots(database, { appId, chartId })));
+    textParts.push(formatCsvRows(app, chartId, selectSnapshots(database, { appId, chartId })));
   }
 
   const fileNamePrefix = truncate(app.name, { length: MAX_FILE_NAME_PREFIX_LENGTH, omission: "" });

@@ -1,7 +1,7 @@
 import { insertAlertEvent } from "../../Database/AlertEvents";
 import { insertAppChange } from "../../Database/AppChanges";
 import { insertApp, selectApps, updateApp } from "../../Database/Apps";
-import type { SnapshotStaging } from "../../Database/BulkSnapshots";
+import type { SnapshotStaging } from "../../Database/SnapshotStaging";
 import { insertCompetitorLink, selectCompetitors } from "../../Database/CompetitorLinks";
 import { runInTransaction, type Database } from "../../Database/Database";
 import { selectDataSummary } from "../../Database/DataSummary";

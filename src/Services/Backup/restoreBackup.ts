@@ -1,4 +1,4 @@
-import { createSnapshotStaging } from "../../Database/BulkSnapshots";
+import { createSnapshotStaging } from "../../Database/SnapshotStaging";
 import type { Backup } from "../../Model/Backup/BackupFormat";
 import { countSnapshots } from "../../Model/Backup/BackupSummary";
 import { decodeSnapshots } from "../../Model/Backup/SnapshotGroups";
