@@ -61,7 +61,7 @@ export const createSalesClient = (
     }
   };
 
-  /** Applies the remedy for `response` to all later requests. Returns false when there is none. */
+  /** Applies the version or pause that `response` requires to all later requests. True when a retry can succeed. */
   const prepareRetry = (response: AxiosResponse<ArrayBuffer>): boolean => {
     const requiredVersion = getRequiredVersion(response);
     if (requiredVersion) {

@@ -22,7 +22,7 @@ const loadInitialValues = async (context: AppContext): Promise<SalesCredentials>
 
 export type SalesConnectForm = ReturnType<typeof useSalesConnectForm>;
 
-/** The credentials stay in the form's state: as mutation variables they would linger in React Query's cache. */
+/** The credentials stay in the form's state: as mutation variables they would remain in React Query's cache. */
 export const useSalesConnectForm = (isReconnecting: boolean, onConnected?: () => void) => {
   const context = useAppContext();
   const { control, handleSubmit, setError, setFocus, setValue } = useForm<SalesCredentials>({

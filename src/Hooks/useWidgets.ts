@@ -1,4 +1,3 @@
-import { selectTrackedApps } from "../Database/TrackedApps";
 import type { WidgetSnapshot } from "../Model/WidgetSnapshot";
 import { getWidgetSnapshot } from "../Services/Widgets/getWidgetSnapshot";
 import { setWidgetSlot } from "../Services/Widgets/WidgetSlots";
@@ -8,8 +7,5 @@ import { useStoredData } from "./useStoredData";
 
 export const useWidgetSnapshot = (): WidgetSnapshot =>
   useStoredData(["tracking"], ["widgetSnapshot", useSettings().widgetSlots], getWidgetSnapshot);
-
-export const useWidgetCandidates = () =>
-  useStoredData(["tracking"], ["widgetCandidates"], ({ database }) => selectTrackedApps(database));
 
 export const useSetWidgetSlot = () => useServiceMutation(setWidgetSlot).mutate;

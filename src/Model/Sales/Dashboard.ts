@@ -55,7 +55,7 @@ const getTopApps = (summaries: DaySummary[], homeCurrency: string | null): TopAp
   return orderBy(Object.entries(groupBy(dailySales, "sku")), [countDownloads, ([sku]) => sku], ["desc", "asc"])
     .slice(0, TOP_APP_COUNT)
     .map(([sku, appDays]) => {
-      // The newest title wins, since an app can be renamed.
+      // The newest title is used, since an app can be renamed.
       const identity = appDays.flatMap((appDay) => appDay.identity ?? []).at(-1);
       const totals = orderProceeds(sumTotals(appDays), homeCurrency);
       return { ...totals, sku, appleId: identity?.appleId ?? null, title: identity?.title || sku };

@@ -39,7 +39,7 @@ const SINGLE_REQUEST_KINDS: readonly SalesErrorKind[] = [
   "malformedReport",
 ];
 
-/** True when other credentials are the remedy. */
+/** True when the request can succeed only with other credentials. */
 export const isCredentialError = (error: unknown): boolean =>
   error instanceof SalesError && CREDENTIAL_KINDS.includes(error.kind);
 

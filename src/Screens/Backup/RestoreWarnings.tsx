@@ -25,7 +25,7 @@ const listLimitWarnings = ({ app, skippedCountries, skippedCompetitorNames }: Tr
 
 type RestoreWarningsProps = { merges: TrackingMerge[]; firstTakenAt: number | null };
 
-/** Names everything in a backup that will not fully arrive, before the user restores it. */
+/** Names everything in a backup that a restore will skip, before the user starts it. */
 export const RestoreWarnings = ({ merges, firstTakenAt }: RestoreWarningsProps) => {
   const now = useNow();
   const hasExpiredHistory = firstTakenAt !== null && firstTakenAt < now - HISTORY_RETENTION_MS;

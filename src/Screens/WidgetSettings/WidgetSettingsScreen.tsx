@@ -3,14 +3,15 @@ import { EmptyState } from "../../Components/EmptyState";
 import { ListRow, ListSection } from "../../Components/List";
 import { ModalScreen } from "../../Components/ModalScreen";
 import { PageScrollView } from "../../Components/Page";
-import { useWidgetCandidates, useWidgetSnapshot } from "../../Hooks/useWidgets";
+import { useTrackedApps } from "../../Hooks/useTrackedApps";
+import { useWidgetSnapshot } from "../../Hooks/useWidgets";
 import type { ModalProps } from "../../Navigation/Routes";
 import { SlotList } from "./SlotList";
 import { WidgetGallery } from "./WidgetGallery";
 
 export const WidgetSettingsScreen = ({ navigation }: ModalProps<"WidgetSettings">) => {
   const snapshot = useWidgetSnapshot();
-  const apps = useWidgetCandidates();
+  const apps = useTrackedApps();
   const openSearch = () => navigation.popTo("Tabs", { screen: "Search" });
   return (
     <ModalScreen title="Widgets" onClose={navigation.goBack}>

@@ -20,7 +20,7 @@ export const getMergePlan = (database: Database, backup: Backup): MergePlan =>
     selectTrackedApps(database).map((app) => ({ app, competitors: selectCompetitors(database, app.id) })),
   );
 
-/** The newer listing wins, so that the next lookup does not record a version or price change a second time. */
+/** Keeps the newer listing, so that the next lookup does not record a version or price change a second time. */
 const storeListings = (database: Database, apps: BackupApp[]): void => {
   const localUpdateTimes = new Map(selectApps(database).map(({ app, updatedAt }) => [app.id, updatedAt]));
   for (const app of apps) {

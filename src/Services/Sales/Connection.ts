@@ -44,7 +44,7 @@ export const connectSales = async (context: AppContext, credentials: SalesCreden
   await replaceCredentials(context, { connectedAt, credentials }, () => resetSalesData(context, connectedAt));
 };
 
-/** The key goes first, so a failure never leaves it in the keychain behind a screen that looks disconnected. */
+/** The key is deleted first, so a failure never leaves it in the keychain behind a screen that looks disconnected. */
 export const disconnectSales = async (context: AppContext): Promise<void> => {
   await deleteCredentials(context);
   resetSalesData(context, null);

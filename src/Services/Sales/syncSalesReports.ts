@@ -86,7 +86,7 @@ export const syncStaleSalesReports = async (context: AppContext): Promise<void> 
 /** Keeps the days that have loaded; the others remain gaps. */
 export const stopSalesSync = (context: AppContext): void => finishSync(context, null);
 
-/** Aborts the running refresh and forgets the last one. */
+/** Aborts the running refresh and clears the outcome of the last one. */
 export const resetSalesSync = ({ salesSyncStore }: AppContext): void => {
   salesSyncStore.getState().run?.controller.abort();
   salesSyncStore.setState(salesSyncStore.getInitialState());
