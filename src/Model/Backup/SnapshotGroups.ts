@@ -8,7 +8,7 @@ export const UNRANKED = 0;
  * The snapshots of one series that share a depth, oldest first, at about 12 bytes of JSON each. `timeDeltas` holds the
  * time of the first one, and then the milliseconds since the previous one.
  */
-export type SnapshotGroup = { depth: number; timeDeltas: number[]; ranks: number[] };
+type SnapshotGroup = { depth: number; timeDeltas: number[]; ranks: number[] };
 
 /** `snapshots` must be oldest first. */
 export const encodeSnapshots = (snapshots: Snapshot[]): SnapshotGroup[] =>
