@@ -52,7 +52,10 @@ export const fetchDueCharts = async (context: AppContext, run: RefreshRun): Prom
     try {
       const chart = await getChart(context, chartId, chartOptions);
       // A new price or category moves an app to other charts, and that exit must not fire an alert.
-      if (hasAppLeftChart(database, chart, appIds)) await updateDetailsOnce();
+      if (hasAppLeftChart(database, chart, appIds)) {
+        await updateDetailsOnce();
+        if (signal.aborted) return;
+      }
       recordChart(database, chart, appIds, { firesAlerts: true });
       recordedCount += 1;
       notifyScreens();

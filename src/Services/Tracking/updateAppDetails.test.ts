@@ -3,6 +3,7 @@ import { createTrackingScenario, toStoreApp, trackCatalogApp } from "../../../te
 import { selectAppChanges } from "../../Database/AppChanges";
 import { selectApp } from "../../Database/Apps";
 import { DAY_MS } from "../../Model/Time";
+import { stopRefresh } from "./refreshTrackedApps";
 import { trackApp } from "./TrackedApps";
 
 const listLookups = (fakes) =>
@@ -54,6 +55,19 @@ describe("an app that becomes paid between two daily lookups", () => {
 
   test("fires no alert for leaving the free chart", async () => {
     const { listAlertKinds } = await refreshAfterPriceChange();
+
+    expect(listAlertKinds()).toEqual([]);
+  });
+
+  test("fires no alert when the refresh is stopped during the lookup", async () => {
+    const { app, context, fakes, moveTo, listAlertKinds } = await createTrackingScenario(14);
+    app.price = 1.99;
+    fakes.fakeAppStore.getFault = ({ chartId }) => {
+      if (!chartId) stopRefresh(context);
+      return null;
+    };
+
+    await moveTo(null);
 
     expect(listAlertKinds()).toEqual([]);
   });
