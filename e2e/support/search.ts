@@ -11,4 +11,4 @@ export const openGlobalResult = async (page, preview, text: string, appName: str
 };
 
 export const waitForScan = (page, countryCount: number) =>
-  page.getByText(`Checked ${countryCount} countries`).waitFor({ timeout: 150_000 });
+  page.getByText(`Checked ${countryCount} countries`).waitFor({ timeout: 80_000 });

@@ -3,7 +3,7 @@ import type { CatalogApp } from "../fakes/StoreCatalog";
 import { advanceTime, press, renderApp } from "./renderApp";
 import { createTestContext } from "./TestContext";
 
-/** Opens the card of Nimbus Weather, #3 in the US Weather chart, from a scan. Its icon has not loaded yet. */
+/** Opens the card of Nimbus Weather, #3 in the US Weather chart, from App Detail. Its icon has not loaded yet. */
 export const openShareCard = async (overrides: Partial<CatalogApp> = {}) => {
   jest.setSystemTime(Date.parse("2027-01-10T12:00:00Z"));
   const { fakes, catalog } = await createTestContext();
@@ -11,9 +11,7 @@ export const openShareCard = async (overrides: Partial<CatalogApp> = {}) => {
   catalog.setRank(app, 3);
   fakes.links.initialUrl = `chartcrest://app/${app.id}`;
   await renderApp(fakes);
-  await press("Scan");
-  await advanceTime(1000);
-  await press("Stop scan");
+  await advanceTime(2000);
   await press("Share best rank");
   return fakes;
 };

@@ -1,6 +1,7 @@
 import { act, screen } from "@testing-library/react-native";
 import { listRankLabels, openAppDetail, runScan } from "../../../test/support/AppDetailScenario";
-import { advanceTime, press, selectPickerOption } from "../../../test/support/renderApp";
+import { advanceTime, press, renderApp, selectPickerOption } from "../../../test/support/renderApp";
+import { createTestContext } from "../../../test/support/TestContext";
 import { selectTrackedApp } from "../../Database/TrackedApps";
 
 test("opened from a country search, shows that country's rank", async () => {
@@ -137,4 +138,34 @@ test("after a scan, tracks the countries with the best ranks", async () => {
   await press("Track best 2");
 
   expect(selectTrackedApp(context.database, app.id).countries).toEqual(["GB", "US"]);
+});
+
+describe("an app without a stored listing", () => {
+  const openLink = async (fakes) => {
+    act(() => fakes.links.receiveUrl("chartcrest://app/281940292"));
+    await advanceTime(2000);
+  };
+
+  test("is looked up again on the next visit after it was not found", async () => {
+    const { fakes, catalog } = await createTestContext();
+    await renderApp(fakes);
+    await openLink(fakes);
+    await press("Go to Search");
+    catalog.addApp({ id: "281940292", name: "Darkframe" });
+
+    await openLink(fakes);
+
+    expect(screen.getByText("Darkframe")).toBeVisible();
+  });
+
+  test("says when its lookup continues during a back-off pause", async () => {
+    const { fakes } = await createTestContext();
+    fakes.fakeAppStore.getFault = () => "rateLimited";
+    await renderApp(fakes);
+    await openLink(fakes);
+
+    await press("Retry");
+
+    expect(screen.getByText(/^The App Store is limiting requests. Continuing in/)).toBeVisible();
+  });
 });

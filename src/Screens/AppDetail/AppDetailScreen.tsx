@@ -9,6 +9,7 @@ import { getHomeCountry } from "../../Model/Settings";
 import { addPlatform, resolvePlatform } from "../../Model/StoreApp";
 import type { ModalProps } from "../../Navigation/Routes";
 import { CARD_RADIUS } from "../../Theme/Layout";
+import { PauseBanner } from "../Shared/PauseBanner";
 import { AppRanks } from "./AppRanks";
 
 export const AppDetailScreen = ({ navigation, route: { params } }: ModalProps<"AppDetail">) => {
@@ -35,6 +36,7 @@ export const AppDetailScreen = ({ navigation, route: { params } }: ModalProps<"A
     if (listing.isFetching) {
       return (
         <>
+          <PauseBanner />
           <SkeletonRows rowCount={1} iconSize={64} />
           <Skeleton width="100%" height={260} radius={CARD_RADIUS} />
         </>
@@ -46,7 +48,7 @@ export const AppDetailScreen = ({ navigation, route: { params } }: ModalProps<"A
       <EmptyState
         icon="store-search-outline"
         title="App not found"
-        message="It isn't sold in this country or in your default countries. It may have been removed from the App Store."
+        message="It isn't listed in this country or in your default countries. It may have been removed, or be too new to appear."
         action={{
           label: "Go to Search",
           icon: "magnify",

@@ -35,7 +35,7 @@ const describeCoverage = (scans: CountryScan[], { scannedAt }: ScanSummary, now:
   const checkedScans = scans.filter((scan) => !scan.isSkipped);
   if (scannedAt === null) return `Scan to see its ranks in the ${TOP_COUNTRIES.length} biggest markets.`;
   if (scans.length === 1 && checkedScans.length === 1 && !checkedScans[0]?.isExhaustive) {
-    return `Checked 1 country. Scan checks the ${TOP_COUNTRIES.length} biggest markets.`;
+    return `Checked 1 country. Tap Scan for the top ${TOP_COUNTRIES.length}.`;
   }
   const isExhaustive = checkedScans.length > 0 && checkedScans.every((scan) => scan.isExhaustive);
   return joinCaption(

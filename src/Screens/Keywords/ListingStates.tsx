@@ -11,6 +11,7 @@ import { getCountryName, type CountryCode } from "../../Model/Country";
 import { describeError } from "../../Model/Errors";
 import { formatTimestamp } from "../../Model/Time";
 import { GAP } from "../../Theme/Layout";
+import { PauseBanner } from "../Shared/PauseBanner";
 import { KeywordSkeleton } from "./KeywordRow";
 
 type LookupFailure = { error: Error | null; onRetry(): void };
@@ -63,6 +64,7 @@ const MissingListingContent = ({ country, isUnsold, error, onRetry }: MissingLis
 
 const ListingSkeleton = () => (
   <>
+    <PauseBanner />
     <Card>
       <View style={styles.row}>
         <Skeleton width={48} height={48} radius={11} />

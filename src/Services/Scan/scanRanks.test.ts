@@ -6,7 +6,7 @@ import { describeError } from "../../Model/Errors";
 import { getScanKey, summarizeScans } from "../../Model/Scan";
 import { HOUR_MS, MINUTE_MS } from "../../Model/Time";
 import { getListing } from "../Search/Listings";
-import { retrySkippedCountries, scanRanks, stopScan } from "./scanRanks";
+import { retrySkippedCountries, runInitialScan, scanRanks, stopScan } from "./scanRanks";
 import { listCountryScans } from "./ScanResults";
 
 /** Short charts keep the scans of 175 countries fast. */
@@ -229,6 +229,19 @@ test("stopping cancels the queued requests and skips no country", async () => {
 
   expect(store.countChartRequests()).toBe(3);
   expect(getSummary()).toMatchObject({ unrankedCountries: ["US", "CN", "JP"], skippedCountries: [] });
+});
+
+test("an hour after a stopped scan, the initial scan checks only its own country", async () => {
+  const { context, fakes, target, store, listRequestedCharts } = await createScanFixture();
+  void scanRanks(context, target, { countries: TOP_COUNTRIES });
+  stopScan(context, target);
+  await jest.advanceTimersByTimeAsync(1000);
+  fakes.clock.advance(HOUR_MS);
+  store.requests = [];
+
+  await runUntilSettled(runInitialScan(context, target, { country: "SE", includesTopCountries: true }));
+
+  expect(listRequestedCharts()).toEqual(["SE free 6001"]);
 });
 
 test("a full disk stops the scan and names the cause", async () => {

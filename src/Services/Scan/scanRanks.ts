@@ -90,7 +90,7 @@ export const scanRanks = async (
 
 /**
  * The scan that App Detail starts by itself. It does nothing while every country has a result younger than
- * `CHART_MAX_AGE_MS`, and replaces neither a running scan nor one that the user stopped.
+ * `CHART_MAX_AGE_MS`, or while a scan is running. After the user stopped a scan, it checks `country` only.
  */
 export const runInitialScan = async (
   context: AppContext,
@@ -98,10 +98,9 @@ export const runInitialScan = async (
   { country, includesTopCountries }: InitialScanScope,
 ): Promise<void> => {
   const status = context.scanStore.getState()[getScanKey(target)]?.status;
-  if (status === "running" || status === "stopped") return;
-  if (!context.networkMonitor.isOnline() || getScanLists(target).length === 0) return;
+  if (status === "running" || !context.networkMonitor.isOnline() || getScanLists(target).length === 0) return;
 
-  const countries = includesTopCountries ? union(TOP_COUNTRIES, [country]) : [country];
+  const countries = includesTopCountries && status !== "stopped" ? union(TOP_COUNTRIES, [country]) : [country];
   const freshCountries = listCountryScans(context, target)
     .filter((scan) => !scan.isSkipped && isWithinAge(scan.scannedAt, context.clock.getNow(), CHART_MAX_AGE_MS))
     .map((scan) => scan.country);
