@@ -32,6 +32,19 @@ test("a paid app that is also on Mac goes from its link to a shared rank", async
   expect((await downloadCard(page, preview)).suggestedFilename()).toMatch(/\.png$/);
 });
 
+test("a result loads its badges when it scrolls into view", async ({ page, preview }) => {
+  await preview.open("fresh");
+  await searchFor(page, "daily");
+  const resultButtons = page.getByRole("button", { name: /^Track / });
+  const firstButtonName = await resultButtons.first().getAttribute("aria-label");
+  await resultButtons.first().hover();
+
+  await page.mouse.wheel(0, 10_000);
+
+  await expect(page.getByLabel(firstButtonName, { exact: true })).not.toBeInViewport();
+  for (const badge of await page.getByLabel(/: loading$/).all()) await expect(badge).not.toBeInViewport();
+});
+
 test("searches and scans over real HTTP through appStoreUrl", async ({ page, preview }) => {
   const catalog = createScriptedCatalog();
   const app = catalog.addApp({ name: "Loopback Weather", iconUrl: null });

@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useState } from "react";
-import { Keyboard, StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText } from "../../Components/AppText";
 import { Banner } from "../../Components/Banner";
 import { CountryChip } from "../../Components/CountryChip";
@@ -24,6 +24,8 @@ import { SearchResults } from "./SearchResults";
 import { SearchStart } from "./SearchStart";
 
 const GLOBAL_COUNTRY_COUNT = 3;
+/** Below this window width the full labels beside the mode switch would be truncated. */
+const MIN_FULL_LABEL_WIDTH = 375;
 
 const MODE_OPTIONS: Option<boolean>[] = [
   { value: false, label: "Country" },
@@ -37,6 +39,7 @@ export const SearchScreen = ({ navigation }: TabProps<"Search">) => {
   const trackApp = useTrackApp();
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const { text, query, changeText, submitText } = useSearchText();
   const [isGlobal, setIsGlobal] = useState(false);
   // Null follows the default in Settings until the user chooses here.
@@ -101,10 +104,15 @@ export const SearchScreen = ({ navigation }: TabProps<"Search">) => {
               numberOfLines={1}
               aria-label={`Results from ${joinCountryNames(countries)}`}
             >
-              Results from {countries.map(getCountryFlag).join(" ")}
+              {isNarrow ? "From" : "Results from"} {countries.map(getCountryFlag).join(" ")}
             </AppText>
           ) : (
-            <CountryChip country={country} pinnedCountries={settings.defaultCountries} onChange={setChosenCountry} />
+            <CountryChip
+              isCompact={isNarrow}
+              country={country}
+              pinnedCountries={settings.defaultCountries}
+              onChange={setChosenCountry}
+            />
           )}
         </View>
       </PageControls>
