@@ -17,7 +17,12 @@ type ChartRow = {
 };
 
 export const selectChart = (database: Database, chartId: ChartId): StoredChart | null => {
-  const row = selectFirst<ChartRow>(database, "SELECT * FROM charts WHERE chart_key = ?", [getChartKey(chartId)]);
+  const row = selectFirst<ChartRow>(
+    database,
+    `SELECT fetched_at, changed_at, keeps_versions, departed_entries, json(entries) AS entries
+     FROM charts WHERE chart_key = ?`,
+    [getChartKey(chartId)],
+  );
   return (
     row && {
       id: chartId,
@@ -33,7 +38,7 @@ export const selectChart = (database: Database, chartId: ChartId): StoredChart |
 export const upsertChart = (database: Database, chart: StoredChart): void =>
   database.execute(
     `INSERT INTO charts (chart_key, fetched_at, changed_at, keeps_versions, departed_entries, entries)
-     VALUES (?, ?, ?, ?, ?, ?)
+     VALUES (?, ?, ?, ?, ?, jsonb(?))
      ON CONFLICT DO UPDATE SET fetched_at = excluded.fetched_at, changed_at = excluded.changed_at,
        keeps_versions = excluded.keeps_versions, departed_entries = excluded.departed_entries,
        entries = excluded.entries`,

@@ -1,3 +1,4 @@
+import partition from "lodash/partition";
 import type { ChartEntry, ChartId, ChartVersion } from "./Chart";
 import { getChartDepth, getEffectiveRank, type ChartPosition } from "./Rank";
 import { formatTimestamp, HOUR_MS } from "./Time";
@@ -83,6 +84,15 @@ const getBestRank = ({ from, to }: ChartMove): number => Math.min(getEffectiveRa
 const compareMoves = (first: ChartMove, second: ChartMove): number =>
   getDistance(second) - getDistance(first) || getBestRank(first) - getBestRank(second);
 
+/** Sorts only the moves that are long enough to be listed, which are a few of thousands. */
+const takeLargestMoves = (moves: ChartMove[], limit: number): ChartMove[] => {
+  const minDistance = Uint16Array.from(moves.map(getDistance)).sort().at(-limit) ?? 0;
+  return moves
+    .filter((move) => getDistance(move) >= minDistance)
+    .sort(compareMoves)
+    .slice(0, limit);
+};
+
 /** The largest move of each app over all `comparisons`, largest first, with at most `limit` in each direction. */
 export const findTopMoves = (
   comparisons: readonly ChartComparison[],
@@ -95,11 +105,8 @@ export const findTopMoves = (
       if (!largestMove || compareMoves(move, largestMove) < 0) largestMoves.set(move.appId, move);
     }
   }
-  const moves = [...largestMoves.values()].sort(compareMoves);
-  return {
-    rising: moves.filter((move) => move.delta > 0).slice(0, limit),
-    falling: moves.filter((move) => move.delta < 0).slice(0, limit),
-  };
+  const [risingMoves, fallingMoves] = partition([...largestMoves.values()], (move) => move.delta > 0);
+  return { rising: takeLargestMoves(risingMoves, limit), falling: takeLargestMoves(fallingMoves, limit) };
 };
 
 /** Tells the user when a second list is expected: after Apple's next publication and the refresh that fetches it. */

@@ -1,13 +1,14 @@
 /** What was fetched from the App Store. All times are Unix milliseconds. */
 export const CHART_SCHEMA = `
   -- The JSON columns come last, so reading the scalar columns touches no overflow page.
+  -- entries is JSONB, from which Top Movers reads one element without parsing the others.
   CREATE TABLE charts (
     chart_key TEXT PRIMARY KEY,
     fetched_at INTEGER NOT NULL,
     changed_at INTEGER NOT NULL,
     keeps_versions INTEGER NOT NULL DEFAULT 0,
     departed_entries TEXT NOT NULL,
-    entries TEXT NOT NULL
+    entries BLOB NOT NULL
   );
 
   CREATE TABLE chart_versions (
