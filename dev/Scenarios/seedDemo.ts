@@ -27,7 +27,8 @@ const listAppSeeds = (catalog: DemoCatalog): AppSeed[] => [
 ];
 
 /** Five tracked apps with 90 days of history, competitors, alerts and stored charts. */
-export const seedDemo: Scenario = ({ catalog, notifier }, context) => {
+export const seedDemo: Scenario = async ({ catalog, notifier }, context) => {
   seedTrackedApps({ context, catalog }, listAppSeeds(catalog), HISTORY_SPAN);
   notifier.permission = "granted";
+  await context.deviceState.update({ recentSearches: ["weather", "puzzle"] });
 };

@@ -62,7 +62,7 @@ const MOVER_STATES = [
   { name: "movers", scenario: "demo", text: "Rising", tag: "@main" },
   { name: "movers-offline", scenario: "charts-offline", text: "Rising" },
   { name: "movers-partial", scenario: "movers-partial", text: "Waiting for a change" },
-  { name: "movers-waiting", scenario: "movers-waiting", text: "Nothing to compare yet." },
+  { name: "movers-waiting", scenario: "movers-waiting", text: "Nothing to compare yet" },
   { name: "movers-empty", scenario: "fresh", text: "to see Top Movers." },
 ];
 

@@ -76,7 +76,7 @@ test("a paid app that became free", async ({ preview }) => {
 
 test("an app that was deleted while its history was open", async ({ preview }) => {
   await preview.open("history-untracked");
-  await expect(preview.getByText("This app is no longer tracked")).toBeVisible();
+  await expect(preview.getByText("This app is no longer tracked.")).toBeVisible();
   await preview.capture("history-untracked");
 });
 

@@ -46,7 +46,7 @@ test("keywords, failures", async ({ page, preview }) => {
   await preview.getByText(/Last updated/).waitFor();
   await preview.capture("keywords-stale");
   await chooseCountry(page, preview, "Spain");
-  await preview.getByText("Couldn't load the listing").waitFor();
+  await preview.getByText("This listing didn't load.").waitFor();
   await preview.capture("keywords-failed");
   await callControl(page, "setStoreFault", "timeout");
   await preview.press("Retry");

@@ -75,7 +75,7 @@ for (const [name, scenario, expectedText] of [
   ["sales-empty", "sales-empty", "No sales in these 30 days"],
   ["sales-pending", "sales-pending", "Apple hasn't published"],
   ["sales-partial", "sales-partial", "These totals are missing"],
-  ["sales-failed", "sales-failed", "Your sales couldn't be loaded"],
+  ["sales-failed", "sales-failed", "Your sales couldn't be loaded."],
   ["sales-offline", "offline", "Top apps"],
 ]) {
   test(name, async ({ preview }) => {

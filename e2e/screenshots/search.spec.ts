@@ -27,7 +27,7 @@ for (const [name, scenario, query, text] of [
   ["search-no-results", "fresh", "qwzx", "No apps found"],
   ["search-unknown-id", "fresh", "id281940292", "No app with this ID"],
   ["search-rate-limited", "search-rate-limited", "weather", "Too many searches"],
-  ["search-failed", "search-failed", "weather", "Search didn't work"],
+  ["search-failed", "search-failed", "weather", "Search didn't work."],
   ["search-badges-failed", "search-badges-failed", "weather", "Some ranks didn't load."],
 ]) {
   test(name, async ({ page, preview }) => {

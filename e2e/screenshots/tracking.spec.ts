@@ -48,7 +48,7 @@ test("tracking, delete", async ({ preview, page }) => {
 
 const ALERT_STATES = [
   { name: "alerts", scenario: "demo", text: /^was #/, tag: "@main" },
-  { name: "alerts-empty", scenario: "fresh", text: "No alerts yet." },
+  { name: "alerts-empty", scenario: "fresh", text: "No alerts yet" },
   { name: "alerts-denied", scenario: "notifications-denied", text: "Notifications are off" },
 ];
 

@@ -47,7 +47,7 @@ const CountriesForm = ({ countries, onSave }: CountriesFormProps) => {
         label={
           selectedCountries.length === 0
             ? "Choose at least one country"
-            : `Save ${selectedCountries.length} of ${MAX_TRACKED_COUNTRIES}`
+            : `Save (${selectedCountries.length} of ${MAX_TRACKED_COUNTRIES} countries)`
         }
         isDisabled={selectedCountries.length === 0}
         onPress={() => onSave(selectedCountries)}

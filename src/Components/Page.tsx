@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View, type RefreshControlProps } from "react-native";
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
-import { CONTENT_COLUMN, GAP, PAGE_MARGIN } from "../Theme/Layout";
+import { CONTENT_COLUMN, GAP, KEYBOARD_CLEARANCE, PAGE_MARGIN } from "../Theme/Layout";
 import { usePageBottomPadding } from "./usePageBottomPadding";
 
 /** Controls that stay in place above a screen's scrolling content. */
@@ -19,7 +19,7 @@ type PageScrollViewProps = {
 export const PageScrollView = ({ refreshControl, hasTopPadding, ref, children }: PageScrollViewProps) => (
   <KeyboardAwareScrollView
     ref={ref}
-    bottomOffset={56}
+    bottomOffset={KEYBOARD_CLEARANCE}
     keyboardShouldPersistTaps="handled"
     keyboardDismissMode="on-drag"
     refreshControl={refreshControl}

@@ -8,7 +8,7 @@ export const UntrackedScreen = ({ onOpenApp, onClose }: UntrackedScreenProps) =>
   <ModalScreen onClose={onClose}>
     <EmptyState
       icon="chart-timeline-variant"
-      title="This app is no longer tracked"
+      title="This app is no longer tracked."
       message="Track it again to start a new history."
       action={onOpenApp && { label: "Open the app's page", onPress: onOpenApp }}
     />

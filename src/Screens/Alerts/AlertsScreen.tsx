@@ -36,7 +36,7 @@ export const AlertsScreen = ({ navigation }: ModalProps<"Alerts">) => {
         <PageScrollView>
           <EmptyState
             icon="bell-outline"
-            title="No alerts yet."
+            title="No alerts yet"
             message="You get one when a tracked app enters the Top 50 or the Top 10, or makes a big jump."
             action={
               hasApps

@@ -43,7 +43,7 @@ export const AppDetailScreen = ({ navigation, route: { params } }: ModalProps<"A
       );
     }
     if (listing.isError)
-      return <ErrorState title="This app didn't load" error={listing.error} onRetry={() => void listing.refetch()} />;
+      return <ErrorState title="This app didn't load." error={listing.error} onRetry={() => void listing.refetch()} />;
     return (
       <EmptyState
         icon="store-search-outline"

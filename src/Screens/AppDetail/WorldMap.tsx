@@ -9,8 +9,8 @@ const COUNTRY_POINTS: Partial<Record<CountryCode, number[]>> = worldMap.countryP
 
 const MARKER_STYLES: Record<RankTier, { r: number; fillOpacity: number }> = {
   top10: { r: 17, fillOpacity: 1 },
-  top50: { r: 13, fillOpacity: 0.7 },
-  ranked: { r: 10, fillOpacity: 0.45 },
+  top50: { r: 13, fillOpacity: 0.8 },
+  ranked: { r: 10, fillOpacity: 0.6 },
 };
 
 type MarkerProps = { country: CountryCode; rank: number };

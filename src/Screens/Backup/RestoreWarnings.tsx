@@ -1,7 +1,7 @@
 import { Banner } from "../../Components/Banner";
 import { useNow } from "../../Hooks/useNow";
 import type { TrackingMerge } from "../../Model/Backup/planMerge";
-import { getCountryName, MAX_TRACKED_COUNTRIES } from "../../Model/Country";
+import { joinCountryNames, MAX_TRACKED_COUNTRIES } from "../../Model/Country";
 import { HISTORY_RETENTION_MS } from "../../Model/Snapshot";
 import { DAY_MS } from "../../Model/Time";
 import { MAX_COMPETITORS } from "../../Model/TrackedApp";
@@ -9,7 +9,7 @@ import { MAX_COMPETITORS } from "../../Model/TrackedApp";
 const listLimitWarnings = ({ app, skippedCountries, skippedCompetitorNames }: TrackingMerge): string[] => {
   const warnings: string[] = [];
   if (skippedCountries.length > 0) {
-    const names = skippedCountries.map(getCountryName).join(", ");
+    const names = joinCountryNames(skippedCountries);
     warnings.push(
       `${app.name} can track ${MAX_TRACKED_COUNTRIES} countries. The history for ${names} is restored, but not refreshed.`,
     );

@@ -32,7 +32,7 @@ export const SearchResults = ({ query, ownerAppId, chartId, ...rowProps }: Candi
     );
   }
   if (isLoading) return <SkeletonRows rowCount={5} />;
-  if (error) return <ErrorState title="Search failed" error={error} onRetry={retry} />;
+  if (error) return <ErrorState title="Search didn't work." error={error} onRetry={retry} />;
   return (
     <EmptyState
       icon="magnify-close"

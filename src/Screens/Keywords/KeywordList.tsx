@@ -10,7 +10,7 @@ import { filterKeywords, type Keyword, type KeywordFilter } from "../../Model/Ke
 import { findKeywordGaps } from "../../Model/Keywords/KeywordGap";
 import { hasThaiText } from "../../Model/Keywords/Tokens";
 import type { AppListing } from "../../Model/StoreApp";
-import { GAP } from "../../Theme/Layout";
+import { GAP, KEYBOARD_CLEARANCE } from "../../Theme/Layout";
 import { EmptyGap, GapNotes } from "./GapStates";
 import { KeywordControls, type KeywordSelection } from "./KeywordControls";
 import { KeywordRow } from "./KeywordRow";
@@ -27,7 +27,9 @@ type KeywordListProps = {
 };
 
 /** Keeps the subtitle field and the hint under it above the keyboard. */
-const KeyboardAwareScroller = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} bottomOffset={56} />;
+const KeyboardAwareScroller = (props: ScrollViewProps) => (
+  <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_CLEARANCE} />
+);
 
 export const KeywordList = (props: KeywordListProps) => {
   const { listing, keywords, isTracked, selection, onChangeSelection, onAddCompetitor, children } = props;

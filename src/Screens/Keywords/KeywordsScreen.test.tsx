@@ -170,7 +170,7 @@ describe("the listing", () => {
     const { fakes } = await openKeywords();
     act(() => fakes.networkMonitor.setOnline(false));
     await chooseCountry("United Kingdom");
-    await screen.findByText("You're offline");
+    await screen.findByText("You're offline.");
 
     act(() => fakes.networkMonitor.setOnline(true));
 

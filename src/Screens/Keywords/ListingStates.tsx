@@ -53,12 +53,12 @@ const MissingListingContent = ({ country, isUnsold, error, onRetry }: MissingLis
     return (
       <EmptyState
         icon="cloud-off-outline"
-        title="You're offline"
+        title="You're offline."
         message={`The ${getCountryName(country)} listing isn't saved on this phone. It will load when you're back online.`}
       />
     );
   }
-  if (error) return <ErrorState title="Couldn't load the listing" error={error} onRetry={onRetry} />;
+  if (error) return <ErrorState title="This listing didn't load." error={error} onRetry={onRetry} />;
   return <ListingSkeleton />;
 };
 

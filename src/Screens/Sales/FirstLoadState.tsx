@@ -43,7 +43,7 @@ export const FirstLoadState = ({ onReconnect }: { onReconnect(): void }) => {
     return (
       <EmptyState
         icon="cloud-off-outline"
-        title="You're offline"
+        title="You're offline."
         message="Your sales will load when you're back online."
       />
     );
@@ -60,13 +60,13 @@ export const FirstLoadState = ({ onReconnect }: { onReconnect(): void }) => {
     return (
       <EmptyState
         icon="key-alert-outline"
-        title="Your sales couldn't be loaded"
+        title="Your sales couldn't be loaded."
         message={describeError(error)}
         action={{ label: "Reconnect", onPress: onReconnect }}
       />
     );
   }
-  if (error !== null) return <ErrorState title="Your sales couldn't be loaded" error={error} onRetry={retry} />;
+  if (error !== null) return <ErrorState title="Your sales couldn't be loaded." error={error} onRetry={retry} />;
   return (
     <EmptyState
       icon="clock-outline"

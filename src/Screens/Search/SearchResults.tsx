@@ -37,7 +37,7 @@ export const SearchResults = ({ query, platform, onSearchGlobally, ...rowProps }
     if (error) {
       return (
         <ErrorState
-          title={isAppStoreError(error, "refused") ? "Too many searches for now" : "Search didn't work"}
+          title={isAppStoreError(error, "refused") ? "Too many searches for now" : "Search didn't work."}
           error={error}
           onRetry={retry}
         />

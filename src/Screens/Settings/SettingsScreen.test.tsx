@@ -18,7 +18,7 @@ test("stores the default countries", async () => {
 
   await press(/Default countries/);
   await press(/Germany/, "checkbox");
-  await press("Save 4 of 10");
+  await press("Save (4 of 10 countries)");
 
   expect((await loadStoredSettings(fakes)).defaultCountries).toEqual(["US", "GB", "JP", "FR"]);
 });

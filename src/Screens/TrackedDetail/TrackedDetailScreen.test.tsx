@@ -40,7 +40,7 @@ describe("choosing a chart", () => {
 
     await press("Edit countries");
     await press(/United States/, "checkbox");
-    await press("Save 1 of 10");
+    await press("Save (1 of 10 countries)");
 
     expect(screen.getByRole("radio", { name: "Japan, #3" })).toBeChecked();
   });
@@ -115,7 +115,7 @@ describe("settings", () => {
   const addJapan = async () => {
     await press("Edit countries");
     await press(/Japan/, "checkbox");
-    await press("Save 2 of 10");
+    await press("Save (2 of 10 countries)");
     await advanceTime(1000);
   };
 
@@ -276,6 +276,6 @@ describe("actions", () => {
 
     untrackApp(context, app.id);
 
-    expect(await screen.findByText("This app is no longer tracked")).toBeVisible();
+    expect(await screen.findByText("This app is no longer tracked.")).toBeVisible();
   });
 });

@@ -36,7 +36,7 @@ const EmptyList = ({ platform, onOpenSearch, onClearFilter }: Omit<TrackedAppLis
     ) : (
       <EmptyState
         icon={PLATFORM_ICONS[platform]}
-        title={`No apps tracked on ${PLATFORM_NAMES[platform]}.`}
+        title={`No apps tracked on ${PLATFORM_NAMES[platform]}`}
         message="Open a tracked app to choose the platforms whose charts it follows."
         action={{ label: "Show all apps", onPress: onClearFilter }}
       />

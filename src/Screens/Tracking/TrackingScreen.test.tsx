@@ -70,7 +70,7 @@ describe("cards", () => {
   test("a platform without apps offers to show all", async () => {
     await renderScenario(14);
     await press("Mac", "radio");
-    expect(screen.getByText("No apps tracked on Mac.")).toBeVisible();
+    expect(screen.getByText("No apps tracked on Mac")).toBeVisible();
 
     await press("Show all apps");
 

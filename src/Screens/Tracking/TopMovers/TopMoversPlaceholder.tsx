@@ -26,7 +26,7 @@ export const TopMoversPlaceholder = ({ movers, platform, now, onSearch }: TopMov
   return (
     <EmptyState
       icon="clock-outline"
-      title="Nothing to compare yet."
+      title="Nothing to compare yet"
       message={describeFirstComparison(movers.oldestListTakenAt, refreshHours, now)}
     />
   );
