@@ -19,10 +19,15 @@ export const useAutoRefresh = (): void => {
     const interval = setInterval(refreshInForeground, POLL_INTERVAL_MS);
     const unsubscribeFromFocus = focusManager.subscribe(refreshInForeground);
     const unsubscribeFromNetwork = context.networkMonitor.subscribe(refreshInForeground);
+    // `refreshIfDue` does nothing while first snapshots load, so a check in that time is repeated when they end.
+    const unsubscribeFromBaselines = context.refreshStore.subscribe((state, previousState) => {
+      if (state.loadingAppIds.length < previousState.loadingAppIds.length) refreshInForeground();
+    });
     return () => {
       clearInterval(interval);
       unsubscribeFromFocus();
       unsubscribeFromNetwork();
+      unsubscribeFromBaselines();
     };
   }, [context]);
 };

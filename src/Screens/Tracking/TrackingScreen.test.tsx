@@ -173,6 +173,19 @@ describe("refreshing", () => {
     expect(screen.getByText("#12")).toBeVisible();
   });
 
+  test("a refresh that falls due while first snapshots load starts when they have loaded", async () => {
+    const { app, catalog, context, fakes } = await createTrackingScenario(14);
+    const addedApp = toStoreApp(catalog.addApp());
+    catalog.setRank(app, 12);
+    fakes.clock.advance(4 * HOUR_MS);
+    void trackApp(context, addedApp, { platform: "iphone", countries: ["GB", "DE"] });
+
+    await openTracking(fakes);
+    await advanceTime(3000);
+
+    expect(screen.getByText("#12")).toBeVisible();
+  });
+
   test.each([
     ["returning to the foreground", () => focusManager.onFocus(), 1000],
     ["staying open", () => {}, MINUTE_MS],
