@@ -20,7 +20,7 @@ export const BACKUP_VERSION = 1;
 export const MAX_BACKUP_BYTE_COUNT = 100_000_000;
 
 /** The year of the first App Store chart. An earlier time is in seconds, and would be pruned as expired. */
-const MIN_SNAPSHOT_TIMESTAMP = Date.UTC(2008, 0, 1);
+const APP_STORE_EPOCH = Date.UTC(2008, 0, 1);
 const MAX_TIMESTAMP = Date.UTC(9999, 0, 1);
 
 const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
@@ -37,7 +37,7 @@ const snapshotGroupSchema = z
   .object({
     depth: rankSchema,
     timeDeltas: createIntegerArraySchema(1, MAX_TIMESTAMP).refine(
-      (timeDeltas) => (timeDeltas[0] ?? 0) >= MIN_SNAPSHOT_TIMESTAMP && sum(timeDeltas) <= MAX_TIMESTAMP,
+      (timeDeltas) => (timeDeltas[0] ?? 0) >= APP_STORE_EPOCH && sum(timeDeltas) <= MAX_TIMESTAMP,
     ),
     ranks: createIntegerArraySchema(UNRANKED, MAX_CHART_DEPTH),
   })
@@ -104,7 +104,7 @@ const hasValidReferences = (apps: BackupApp[]): boolean => {
 export const backupSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
   version: z.literal(BACKUP_VERSION),
-  createdAt: timestampSchema,
+  createdAt: timestampSchema.min(APP_STORE_EPOCH),
   /** Partial, so that a file written before a setting existed stays valid. */
   settings: settingsSchema.partial(),
   subtitles: z.array(z.object({ appId: appIdSchema, country: countrySchema, text: subtitleTextSchema })),

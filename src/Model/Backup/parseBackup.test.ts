@@ -39,6 +39,7 @@ test("a newer version is named as such, whatever else it holds", () => {
 
 test.each([
   ["version", "1", "version"],
+  ["createdAt", 1799409600, "createdAt"],
   ["apps[0].id", "id101", "apps[0].id"],
   ["apps[0].series[0].chart", "mac|JP|6015|paid", "apps[0].series[0].chart"],
   ["apps[0].series[0].snapshots[0].ranks[1]", 201, "apps[0].series[0].snapshots[0].ranks"],
