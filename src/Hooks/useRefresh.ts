@@ -1,10 +1,11 @@
 import { useStore } from "zustand";
 import { describeError } from "../Model/Errors";
-import { describeDeclinedRefresh, describeSkippedCharts, type RefreshProgress } from "../Model/Refresh";
+import { describeDeclinedRefresh, describeSkippedCharts } from "../Model/Refresh";
 import { refreshTrackedApps, stopRefresh } from "../Services/Tracking/refreshTrackedApps";
 import { useAppContext } from "./useAppContext";
 import { useServiceMutation } from "./useServiceMutation";
 import { useShowToast } from "./useShowToast";
+import type { TaskProgress } from "../Model/TaskProgress";
 
 /**
  * A refresh that the user asks for. Inside the five-minute limit, a toast says when the next one is possible.
@@ -26,7 +27,7 @@ export const useStopRefresh = () => {
 };
 
 /** Null unless a refresh is fetching charts, whatever started it. */
-export const useRefreshProgress = (): RefreshProgress | null =>
+export const useRefreshProgress = (): TaskProgress | null =>
   useStore(useAppContext().refreshStore, (state) => state.progress);
 
 /** A sentence about what the last refresh failed to do, or null when it was complete or another has started. */

@@ -3,7 +3,6 @@ import { useStore } from "zustand";
 import { isConnectionError } from "../Model/Sales/SalesError";
 import { disconnectSales } from "../Services/Sales/Connection";
 import { getSalesOverview, type SalesOverview } from "../Services/Sales/getSalesOverview";
-import type { SalesSyncProgress } from "../Services/Sales/SalesSyncStore";
 import { stopSalesSync, syncSalesReports, syncStaleSalesReports } from "../Services/Sales/syncSalesReports";
 import { useAppContext } from "./useAppContext";
 import { useIsOnline } from "./useIsOnline";
@@ -11,7 +10,7 @@ import { useNow } from "./useNow";
 import { useServiceMutation } from "./useServiceMutation";
 import { useStoredData } from "./useStoredData";
 
-export type { SalesOverview, SalesSyncProgress };
+export type { SalesOverview };
 
 export const useSalesOverview = (): SalesOverview | null => {
   // As part of the key, it makes the render that shows the end of a refresh also show its figures.

@@ -3,21 +3,12 @@ import { formatDuration, MINUTE_MS } from "./Time";
 
 export const MIN_REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
 
-export type RefreshProgress = { startedAt: number; chartCount: number; settledCount: number };
-
 export type RefreshResult =
   /** No chart was requested. `nextRefreshAt` is when the first one becomes due, or null when none is tracked. */
   | { kind: "upToDate"; nextRefreshAt: number | null }
   | { kind: "offline" }
   /** `skippedCount` counts the charts that failed or were not reached. */
   | { kind: "finished" | "stopped" | "refused"; chartCount: number; skippedCount: number };
-
-/** Extrapolates from the charts settled so far; null before the first one. */
-export const estimateRemainingMs = (
-  { startedAt, chartCount, settledCount }: RefreshProgress,
-  now: number,
-): number | null =>
-  settledCount === 0 ? null : (Math.max(0, now - startedAt) / settledCount) * (chartCount - settledCount);
 
 export const describeUpToDate = (nextRefreshAt: number, now: number): string =>
   `Up to date. You can refresh again in ${formatDuration(nextRefreshAt - now)}.`;

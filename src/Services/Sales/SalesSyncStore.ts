@@ -1,11 +1,10 @@
 import { createStore } from "zustand/vanilla";
-
-export type SalesSyncProgress = { startedAt: number; completedCount: number; totalCount: number };
+import type { TaskProgress } from "../../Model/TaskProgress";
 
 type SalesSyncState = {
   /** The refresh that is running, if any. */
   run: { controller: AbortController; completion: Promise<void> } | null;
-  progress: SalesSyncProgress | null;
+  progress: TaskProgress | null;
   /** Why the last refresh was incomplete, or null. */
   error: unknown;
   /** When the last refresh of this process ended, with any outcome. */

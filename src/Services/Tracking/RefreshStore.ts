@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
-import type { RefreshProgress, RefreshResult } from "../../Model/Refresh";
+import type { RefreshResult } from "../../Model/Refresh";
+import type { TaskProgress } from "../../Model/TaskProgress";
 
 /**
  * "manual" and "background" fetch every chart older than five minutes, since the user or the system chose the time.
@@ -14,7 +15,7 @@ type RefreshState = {
   /** The refresh in progress, which later calls join. */
   activeRun: { run: RefreshRun; result: Promise<RefreshResult> } | null;
   /** Set while the active run fetches charts. */
-  progress: RefreshProgress | null;
+  progress: TaskProgress | null;
   /** The last run that made requests or threw. `error` is set when `result` is null. */
   lastAttempt: { endedAt: number; result: RefreshResult | null; error: unknown } | null;
   /** The apps whose first snapshots are loading. An id repeats when two changes to one app overlap. */

@@ -40,12 +40,12 @@ export const fetchDueCharts = async (context: AppContext, run: RefreshRun): Prom
   const startedAt = clock.getNow();
   const plannedChartKeys = new Set<string>();
   const storageErrors: unknown[] = [];
-  let settledCount = 0;
+  let completedCount = 0;
   let recordedCount = 0;
   let isRefused = false;
 
   const publishProgress = () =>
-    refreshStore.setState({ progress: { startedAt, chartCount: plannedChartKeys.size, settledCount } });
+    refreshStore.setState({ progress: { startedAt, completedCount, totalCount: plannedChartKeys.size } });
 
   const refreshTarget = async ({ chartId, appIds }: ChartTarget) => {
     if (signal.aborted) return;
@@ -64,7 +64,7 @@ export const fetchDueCharts = async (context: AppContext, run: RefreshRun): Prom
       isRefused ||= requestQueue.isPersistentlyRefused();
       if (isRefused || storageErrors.length > 0 || !networkMonitor.isOnline()) run.abortController.abort();
     }
-    settledCount += 1;
+    completedCount += 1;
     publishProgress();
   };
 
