@@ -11,6 +11,7 @@ import { SECOND_MS } from "../Model/Time";
 import { parseChartFeed, parseListings } from "./AppStoreResponses";
 import type { RequestOptions, RequestQueue } from "./RequestQueue";
 import { getRetryAfterMs } from "./RetryAfter";
+import { isTimeoutError } from "./isTimeoutError";
 
 export const APP_STORE_URL = "https://itunes.apple.com";
 
@@ -38,12 +39,12 @@ const getChartPath = ({ platform, country, categoryId, list }: ChartId): string 
 
 const convertHttpError = (error: unknown, path: string): unknown => {
   if (!isAxiosError(error)) return error;
-  const { response, code } = error;
+  const { response } = error;
   if (response) {
     const kind = response.status === 403 || response.status === 429 ? "refused" : "http";
     return new AppStoreError(kind, `GET ${path} returned HTTP ${response.status}`, getRetryAfterMs(response));
   }
-  return code === "ECONNABORTED" || code === "ETIMEDOUT"
+  return isTimeoutError(error)
     ? new AppStoreError("timeout", `GET ${path} timed out after ${TIMEOUT_MS} ms`)
     : new AppStoreError("offline", `GET ${path} failed: ${error.message}`);
 };

@@ -1,4 +1,4 @@
-import { isAxiosError, type AxiosInstance, type AxiosResponse } from "axios";
+import type { AxiosInstance, AxiosResponse } from "axios";
 import type { SalesCredentials } from "../Model/Sales/Credentials";
 import type { ReportDay } from "../Model/Sales/ReportDay";
 import { SalesError } from "../Model/Sales/SalesError";
@@ -7,6 +7,7 @@ import { isWithinAge, MINUTE_MS, SECOND_MS } from "../Model/Time";
 import { getRetryAfterMs } from "./RetryAfter";
 import { getRequiredVersion, parseSalesResponse } from "./SalesResponses";
 import { signSalesToken } from "./SalesToken";
+import { isTimeoutError } from "./isTimeoutError";
 
 export const SALES_API_URL = "https://api.appstoreconnect.apple.com";
 
@@ -56,8 +57,7 @@ export const createSalesClient = (
         signal,
       });
     } catch (error) {
-      const isTimeout = isAxiosError(error) && (error.code === "ECONNABORTED" || error.code === "ETIMEDOUT");
-      throw new SalesError(isTimeout ? "timeout" : "offline");
+      throw new SalesError(isTimeoutError(error) ? "timeout" : "offline");
     }
   };
 

@@ -1,4 +1,5 @@
 import { getCategoryName } from "../Model/Category";
+import { getCountryFlag, getShortCountryName, type CountryCode } from "../Model/Country";
 import { PLATFORM_NAMES, type StorePlatform } from "../Model/Platform";
 import { PLATFORM_ICONS, type IconName } from "./Icon";
 
@@ -14,4 +15,9 @@ export const getPlatformOption = (platform: StorePlatform): Option<StorePlatform
 export const getCategoryOption = (categoryId: number): Option<number> => ({
   value: categoryId,
   label: getCategoryName(categoryId),
+});
+
+export const getCountryOption = (country: CountryCode): Option<CountryCode> => ({
+  value: country,
+  label: `${getCountryFlag(country)} ${getShortCountryName(country)}`,
 });

@@ -35,6 +35,9 @@ export const isChartPublished = ({ platform, categoryId, list }: ChartId): boole
 export const getChartKey = ({ platform, country, categoryId, list }: ChartId): string =>
   `${platform}|${country}|${categoryId}|${list}`;
 
+export const includesChart = (chartIds: readonly ChartId[], chartId: ChartId): boolean =>
+  chartIds.map(getChartKey).includes(getChartKey(chartId));
+
 /** Validates an untrusted chart key and transforms it to a `ChartId`. */
 export const chartKeySchema = z
   .string()

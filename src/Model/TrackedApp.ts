@@ -61,6 +61,10 @@ export const validateTrackingOptions = (options: TrackingOptions): TrackingOptio
   return result.data;
 };
 
+/** The lowest competitor position that is not in `usedPositions`, or undefined when all are taken. */
+export const findFreePosition = (usedPositions: readonly number[]): number | undefined =>
+  range(1, MAX_COMPETITORS + 1).find((position) => !usedPositions.includes(position));
+
 /** The least used colour, lowest index first. */
 export const getNextColorIndex = (trackedApps: readonly Pick<TrackedApp, "colorIndex">[]): number =>
   minBy(range(TRACKED_COLOR_COUNT), (index) => trackedApps.filter((app) => app.colorIndex === index).length) ?? 0;

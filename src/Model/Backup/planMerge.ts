@@ -1,9 +1,8 @@
 import difference from "lodash/difference";
 import keyBy from "lodash/keyBy";
-import range from "lodash/range";
 import union from "lodash/union";
 import { MAX_TRACKED_COUNTRIES, type CountryCode } from "../Country";
-import { MAX_COMPETITORS, type Competitor, type TrackedApp } from "../TrackedApp";
+import { findFreePosition, type Competitor, type TrackedApp } from "../TrackedApp";
 import type { Backup, BackupApp, BackupTracking } from "./BackupFormat";
 
 /** A tracked app on this device. */
@@ -43,7 +42,7 @@ const mergeLinks = (localCompetitors: Competitor[], links: CompetitorLink[]) => 
   const addedLinks: CompetitorLink[] = [];
   const skippedAppIds: string[] = [];
   for (const link of links.filter(({ appId }) => !localCompetitors.some(({ id }) => id === appId))) {
-    const [position] = difference([link.position, ...range(1, MAX_COMPETITORS + 1)], usedPositions);
+    const position = usedPositions.includes(link.position) ? findFreePosition(usedPositions) : link.position;
     if (position === undefined) {
       skippedAppIds.push(link.appId);
     } else {

@@ -1,6 +1,6 @@
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
-import { getChartKey, type ChartId } from "../Chart";
+import { includesChart, getChartKey, type ChartId } from "../Chart";
 import type { CountryCode } from "../Country";
 import type { ChartPosition } from "../Rank";
 import type { SeriesState } from "../Snapshot";
@@ -29,7 +29,7 @@ export const resolveChartId = (
   requestedChartId?: ChartId,
 ): ChartId | null => {
   const chartIds = listHistoryChartIds(app, states);
-  if (requestedChartId && chartIds.map(getChartKey).includes(getChartKey(requestedChartId))) return requestedChartId;
+  if (requestedChartId && includesChart(chartIds, requestedChartId)) return requestedChartId;
   const trackedChartIds = listTrackedChartIds(app);
   const countryChartIds = trackedChartIds.filter(({ country }) => country === requestedChartId?.country);
   const candidates = countryChartIds.length > 0 ? countryChartIds : trackedChartIds;

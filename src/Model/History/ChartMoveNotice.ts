@@ -1,6 +1,5 @@
-import isEqual from "lodash/isEqual";
 import { getCategoryName, OVERALL_CATEGORY_ID } from "../Category";
-import type { ChartId } from "../Chart";
+import { includesChart, type ChartId } from "../Chart";
 import type { SeriesState } from "../Snapshot";
 import { formatDay } from "../Time";
 import { listTrackedChartIds, type TrackedApp } from "../TrackedApp";
@@ -28,7 +27,7 @@ export const findChartMoveNotice = (
   rangeStart: number,
 ): ChartMoveNotice | null => {
   const trackedChartIds = listTrackedChartIds(app);
-  const isTracked = (candidate: ChartId) => trackedChartIds.some((tracked) => isEqual(tracked, candidate));
+  const isTracked = (candidate: ChartId) => includesChart(trackedChartIds, candidate);
 
   if (!isTracked(chartId)) {
     const currentChartId = trackedChartIds.find((candidate) => canMoveBetween(chartId, candidate));

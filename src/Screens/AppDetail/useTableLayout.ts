@@ -1,6 +1,5 @@
-import { useWindowDimensions } from "react-native";
 import { getShortCategoryName } from "../../Model/Category";
-import { CARD_PADDING, CONTENT_COLUMN, PAGE_MARGIN } from "../../Theme/Layout";
+import { useCardContentWidth } from "../../Components/useCardContentWidth";
 
 export const COLUMN_GAP = 6;
 
@@ -15,7 +14,7 @@ export type TableLayout = { columnWidth: number; showsCountryNames: boolean };
 
 /** Country names give way to codes when the headings of the rank columns would otherwise be cut. */
 export const useTableLayout = (categoryIds: number[]): TableLayout => {
-  const tableWidth = Math.min(useWindowDimensions().width, CONTENT_COLUMN.maxWidth) - 2 * (PAGE_MARGIN + CARD_PADDING);
+  const tableWidth = useCardContentWidth();
   const headingLength = Math.max(...categoryIds.map((categoryId) => getShortCategoryName(categoryId).length));
   const headingWidth = headingLength * HEADING_CHARACTER_WIDTH + SORT_ICON_WIDTH;
   const getAvailableWidth = (countryWidth: number) => (tableWidth - countryWidth) / categoryIds.length - COLUMN_GAP;

@@ -2,10 +2,10 @@ import uniqBy from "lodash/uniqBy";
 import { FeedPicker } from "../../Components/Chart/FeedPicker";
 import { ChipRow } from "../../Components/Chip";
 import { PageControls } from "../../Components/Page";
+import { getCountryOption } from "../../Components/Option";
 import { PickerChip } from "../../Components/PickerChip";
 import { useCompetitors } from "../../Hooks/useCompetitors";
 import { getChartKey, type ChartId } from "../../Model/Chart";
-import { getCountryFlag, getShortCountryName } from "../../Model/Country";
 import { findSeries, listHistoryChartIds } from "../../Model/History/ChartChoice";
 import type { SeriesState } from "../../Model/Snapshot";
 import { listCompetitorChartIds, type TrackedApp } from "../../Model/TrackedApp";
@@ -23,10 +23,7 @@ export const CompareControls = ({ app, states, chartId, onChange }: CompareContr
   const competitorChartIds = useCompetitors(app.id).flatMap((competitor) => listCompetitorChartIds(app, competitor));
   // `chartId` stays an option after the only competitor in its category is removed.
   const chartIds = uniqBy([...listHistoryChartIds(app, states), ...competitorChartIds, chartId], getChartKey);
-  const countryOptions = app.countries.map((country) => ({
-    value: country,
-    label: `${getCountryFlag(country)} ${getShortCountryName(country)}`,
-  }));
+  const countryOptions = app.countries.map(getCountryOption);
   return (
     <PageControls>
       <RefreshBanner lastUpdatedAt={findSeries(states, chartId)?.refreshedAt ?? null} />

@@ -4,12 +4,13 @@ import { AppRow } from "../../Components/AppRow";
 import { AppText } from "../../Components/AppText";
 import { Icon } from "../../Components/Icon";
 import { ListRow, ListSection } from "../../Components/List";
+import { getCountryOption } from "../../Components/Option";
 import { PickerChip } from "../../Components/PickerChip";
 import { Sheet } from "../../Components/Sheet";
 import { Touchable } from "../../Components/Touchable";
 import { useSettings } from "../../Hooks/useSettings";
 import { useSetWidgetSlot } from "../../Hooks/useWidgets";
-import { getCountryFlag, getShortCountryName, type CountryCode } from "../../Model/Country";
+import type { CountryCode } from "../../Model/Country";
 import type { TrackedApp } from "../../Model/TrackedApp";
 import { GAP } from "../../Theme/Layout";
 import { useTheme } from "../../Theme/ThemeContext";
@@ -91,10 +92,7 @@ type SlotCountryChipProps = {
 };
 
 const SlotCountryChip = ({ label, countries, country, onChange }: SlotCountryChipProps) => {
-  const options = countries.map((code) => ({
-    value: code,
-    label: `${getCountryFlag(code)} ${getShortCountryName(code)}`,
-  }));
+  const options = countries.map(getCountryOption);
   // The app can stop tracking the slot's country.
   const prompt = countries.includes(country) ? [] : [{ value: country, label: "Country" }];
   return (

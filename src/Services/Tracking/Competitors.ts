@@ -1,18 +1,16 @@
-import range from "lodash/range";
 import { deleteUnreferencedApps, insertApp } from "../../Database/Apps";
 import { deleteCompetitorLink, insertCompetitorLink, selectCompetitors } from "../../Database/CompetitorLinks";
 import { runInTransaction } from "../../Database/Database";
 import { UserError } from "../../Model/Errors";
 import type { StoreApp } from "../../Model/StoreApp";
-import { MAX_COMPETITORS, type Competitor } from "../../Model/TrackedApp";
+import { findFreePosition, MAX_COMPETITORS, type Competitor } from "../../Model/TrackedApp";
 import type { AppContext } from "../AppContext";
 import { applyTrackingChange } from "./applyTrackingChange";
 import { requireTrackedApp } from "./TrackedApps";
 
 /** The lowest position that none of `competitors` has. Throws a `UserError` when all are taken. */
 export const requireFreePosition = (competitors: readonly Competitor[]): number => {
-  const usedPositions = competitors.map(({ position }) => position);
-  const position = range(1, MAX_COMPETITORS + 1).find((candidate) => !usedPositions.includes(candidate));
+  const position = findFreePosition(competitors.map((competitor) => competitor.position));
   if (position === undefined) {
     throw new UserError(`The limit is ${MAX_COMPETITORS} competitors. Remove one to add another.`);
   }

@@ -1,6 +1,7 @@
 import { selectChartVersions } from "../../Database/ChartVersions";
 import { runInTransaction, type Database } from "../../Database/Database";
 import { insertSnapshots, selectLatestSnapshot } from "../../Database/Snapshots";
+import { isValidBaseline } from "../../Model/DailyChart";
 import { AppStoreError } from "../../Model/Errors";
 import { findPosition } from "../../Model/Rank";
 import type { AppContext } from "../AppContext";
@@ -10,8 +11,7 @@ import { recordChart } from "./recordChart";
 
 /** Extends each series with the stored versions of its chart that are newer than its last snapshot. */
 const backfillHistory = (database: Database, { chartId, appIds }: ChartTarget): void => {
-  // An empty version can be an undetected feed fault.
-  const versions = selectChartVersions(database, chartId).filter((version) => version.appIds.length > 0);
+  const versions = selectChartVersions(database, chartId).filter(isValidBaseline);
   for (const appId of appIds) {
     const latestTakenAt = selectLatestSnapshot(database, { appId, chartId })?.takenAt ?? 0;
     const snapshots = versions

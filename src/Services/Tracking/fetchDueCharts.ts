@@ -1,6 +1,7 @@
 import once from "lodash/once";
 import throttle from "lodash/throttle";
 import pMap from "p-map";
+import { MAX_IN_FLIGHT } from "../../Api/RequestQueue";
 import type { Database } from "../../Database/Database";
 import { selectLatestSnapshot } from "../../Database/Snapshots";
 import { getChartAppIds, getChartKey, type Chart } from "../../Model/Chart";
@@ -15,8 +16,6 @@ import { recordChart } from "./recordChart";
 import type { RefreshRun } from "./RefreshStore";
 import { updateAppDetails } from "./updateAppDetails";
 
-/** Equal to the request queue's limit. Bounds the number of stored charts that are in memory at once. */
-const CHART_CONCURRENCY = 5;
 /** Every mounted screen repeats its queries on a notification, and a refresh commits at least five charts a second. */
 const MIN_NOTIFY_INTERVAL_MS = SECOND_MS;
 
@@ -75,7 +74,8 @@ export const fetchDueCharts = async (context: AppContext, run: RefreshRun): Prom
     targets = dueTargets.filter(({ chartId }) => !plannedChartKeys.has(getChartKey(chartId)));
     targets.forEach(({ chartId }) => plannedChartKeys.add(getChartKey(chartId)));
     publishProgress();
-    await pMap(targets, refreshTarget, { concurrency: CHART_CONCURRENCY });
+    // The limit also bounds the number of stored charts that are in memory at once.
+    await pMap(targets, refreshTarget, { concurrency: MAX_IN_FLIGHT });
   } while (targets.length > 0 && !signal.aborted);
   notifyScreens.flush();
 

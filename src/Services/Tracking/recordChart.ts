@@ -6,7 +6,7 @@ import { updateSeriesRefreshTime } from "../../Database/Series";
 import { insertSnapshots, selectLatestSnapshot } from "../../Database/Snapshots";
 import { selectTrackedApp } from "../../Database/TrackedApps";
 import { detectAlertKinds, MAX_ALERT_INTERVAL_MS, type AlertEvent } from "../../Model/Alert";
-import { getChartAppIds, getChartKey, type Chart } from "../../Model/Chart";
+import { includesChart, getChartAppIds, type Chart } from "../../Model/Chart";
 import { findPosition } from "../../Model/Rank";
 import { isSnapshotDue, type SeriesId, type Snapshot } from "../../Model/Snapshot";
 import { listTrackedChartIds } from "../../Model/TrackedApp";
@@ -17,7 +17,7 @@ export const recordAlerts = (database: Database, seriesId: SeriesId, previous: S
   if (!app || current.takenAt - previous.takenAt > MAX_ALERT_INTERVAL_MS) return;
   const kinds = detectAlertKinds(app, previous, current);
   // A tracked app can also be a competitor, and fires no alerts in charts that only its owner tracks.
-  if (kinds.length === 0 || !listTrackedChartIds(app).map(getChartKey).includes(getChartKey(seriesId.chartId))) return;
+  if (kinds.length === 0 || !includesChart(listTrackedChartIds(app), seriesId.chartId)) return;
   for (const kind of kinds) {
     const event: AlertEvent = {
       ...seriesId,
