@@ -1,3 +1,3 @@
 export type Haptics = {
-  playFeedback(kind: "success" | "warning" | "selection"): void;
+  playFeedback(kind: "success" | "warning"): void;
 };

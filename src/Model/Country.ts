@@ -57,9 +57,9 @@ export const formatCountryCount = (count: number): string => formatCount(count, 
 const normalizeName = (name: string): string => deburr(name).replace(/’/g, "'").trim().toLowerCase();
 
 /** Countries whose code, name or alias matches `query`: exact matches, then prefixes, then the rest, each by name. */
-export const searchCountries = (query: string, countries: readonly CountryCode[] = ALL_COUNTRIES): CountryCode[] => {
+export const searchCountries = (query: string): CountryCode[] => {
   const term = normalizeName(query);
-  const matches = countries.flatMap((code) => {
+  const matches = ALL_COUNTRIES.flatMap((code) => {
     const names = [getCountryName(code), ...(COUNTRY_ALIASES[code] ?? [])].map(normalizeName);
     const matchOrder = [
       code.toLowerCase() === term || names.includes(term),

@@ -1,11 +1,10 @@
-import { notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import noop from "lodash/noop";
 import type { Haptics } from "../Haptics";
 
 const FEEDBACK_PLAYERS = {
   success: () => notificationAsync(NotificationFeedbackType.Success),
   warning: () => notificationAsync(NotificationFeedbackType.Warning),
-  selection: selectionAsync,
 };
 
 export const haptics: Haptics = {
