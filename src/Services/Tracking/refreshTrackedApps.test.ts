@@ -13,11 +13,11 @@ import { untrackApp } from "./TrackedApps";
 const FIVE_COUNTRIES = ["US", "GB", "DE", "JP", "FR"];
 
 /** Starts a refresh of ten charts, and returns when the first three have been committed. */
-const startPartialRefresh = async (signal?: AbortSignal) => {
+const startPartialRefresh = async () => {
   const scenario = await createTrackingScenario(14, { countries: FIVE_COUNTRIES });
   await jest.advanceTimersByTimeAsync(HOUR_MS);
   scenario.catalog.setRank(scenario.app, 8);
-  const result = refreshTrackedApps(scenario.context, { trigger: "background", signal });
+  const result = refreshTrackedApps(scenario.context, { trigger: "background" });
   await jest.advanceTimersByTimeAsync(500);
   return { ...scenario, result };
 };
@@ -262,11 +262,10 @@ describe("interruptions", () => {
     expect(listNotificationTitles()).toEqual(["Nimbus Weather entered the Top 10"]);
   });
 
-  test("aborting the signal makes no further request", async () => {
-    const abortController = new AbortController();
-    const { fakes } = await startPartialRefresh(abortController.signal);
+  test("a stopped refresh makes no further request", async () => {
+    const { context, fakes } = await startPartialRefresh();
 
-    abortController.abort();
+    stopRefresh(context);
     await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
     expect(fakes.fakeAppStore.countChartRequests()).toBe(13);

@@ -52,18 +52,15 @@ export const stopRefresh = ({ refreshStore }: AppContext): void =>
  */
 export const refreshTrackedApps = (
   context: AppContext,
-  { trigger, signal }: { trigger: RefreshTrigger; signal?: AbortSignal },
+  { trigger }: { trigger: RefreshTrigger },
 ): Promise<RefreshResult> => {
   const { activeRun } = context.refreshStore.getState();
   const run = activeRun?.run ?? { trigger, abortController: new AbortController() };
   if (run.trigger === "automatic") run.trigger = trigger;
-  const abortRun = () => run.abortController.abort();
-  if (signal?.aborted) abortRun();
-  signal?.addEventListener("abort", abortRun);
 
   const result = activeRun?.result ?? runRefresh(context, run);
   context.refreshStore.setState({ activeRun: { run, result } });
-  return result.finally(() => signal?.removeEventListener("abort", abortRun));
+  return result;
 };
 
 /** Runs an automatic refresh when a chart is due, and otherwise only posts pending alerts. Can be called at any rate. */
